@@ -1,0 +1,4 @@
+export * from './contract.ts';
+export * from './custom-fields.ts';
+export * from './fold.ts';
+export * from './record.ts';

@@ -1,0 +1,3 @@
+export * from './contract.ts';
+export * from './mailbox.ts';
+export * from './outgoing.ts';
