@@ -1,0 +1,66 @@
+import { describe, expect, test, vi } from 'vitest';
+import { createModelWriter } from './model-writer.ts';
+import { dana, firstEmail } from './testing/assignment.ts';
+import { email, type Reply, serveModel } from './testing/model-stand-in.ts';
+
+const note = { sourceTitle: 'News', excerpt: 'Northwind opened a depot in Leeds.' };
+
+describe.each(['anthropic', 'openai', 'compatible'] as const)('with the %s SDK', (provider) => {
+  async function ask(reply: () => Reply, { signal = new AbortController().signal, ...changes } = {}) {
+    const { connection, requests } = await serveModel(provider, reply);
+    const onUsage = vi.fn();
+    const writer = createModelWriter({
+      connection: { ...connection, ...changes },
+      readSite: async () => [],
+      onUsage,
+    });
+    const result = await writer.draft(dana, [note], firstEmail, signal).catch((error) => error.message);
+    return { result, requests, onUsage };
+  }
+
+  test('a draft comes back with its token use, from a request with a schema and no tools', async () => {
+    const { result, requests, onUsage } = await ask(() => email('Leeds', 'Hi Dana'));
+    expect(result).toEqual({ subject: 'Leeds', body: 'Hi Dana' });
+    expect(onUsage.mock.calls).toEqual([[{ inputTokens: 700, outputTokens: 100 }]]);
+    expect(requests[0].tools).toBeUndefined();
+    expect(JSON.stringify(requests[0])).toMatch(/"type":"json_schema"/);
+    expect(JSON.stringify(requests[0])).toContain(note.excerpt);
+  });
+
+  test.each([
+    ['prose', { text: 'Sure! Here is your email.' }],
+    ['an empty body', email('Leeds', ' ')],
+    ['a subject of two lines', email('Leeds\r\nBcc: eve@example.org', 'Hi Dana')],
+  ])('%s is refused, and its tokens still count', async (_name, reply) => {
+    const { result, onUsage } = await ask(() => reply);
+    expect(result).toBe('The model did not answer with a valid email.');
+    expect(onUsage).toHaveBeenCalledOnce();
+  });
+
+  test('a model that declines gives no draft', async () => {
+    expect((await ask(() => 'refusal')).result).toBe('The model did not answer with a valid email.');
+  });
+
+  test.each([
+    [429, 'The provider answered 429: Rate limit reached'],
+    [500, 'The provider answered 500: The server had an error'],
+  ] as const)('a %i is explained, and not retried by the SDK', async (status, message) => {
+    const { result, requests } = await ask(() => ({ status }));
+    expect(result).toBe(message);
+    expect(requests).toHaveLength(1);
+  });
+
+  test('a wrong key is explained without being repeated', async () => {
+    const { result } = await ask(() => email('Leeds', 'Hi Dana'), { apiKey: 'sk-wrong' });
+    expect(result).toBe('The provider refused the API key.');
+  });
+
+  test('a silent provider is given up on', async () => {
+    const limit = new AbortController();
+    const stall = (): Reply => {
+      limit.abort();
+      return 'silence';
+    };
+    expect((await ask(stall, { signal: limit.signal })).result).toBe('The model did not answer in time.');
+  });
+});
