@@ -1,0 +1,1 @@
+export const signIn = `select 1`;

@@ -1,0 +1,23 @@
+import type { Mailbox, MailboxHours, OAuthProvider } from '@approval/domain';
+import type { Generated } from 'kysely';
+import type { Json, Timestamp, WorkspaceRow } from './columns.ts';
+
+export type MailboxTables = {
+  mailboxes: WorkspaceRow & {
+    address: string;
+    displayName: string;
+    signature: Generated<string>;
+    kind: Mailbox['kind'];
+    inboundTokenHash: string;
+    /** Encrypted. */
+    credentials: string | null;
+    oauthProvider: OAuthProvider | null;
+    readsImap: Generated<boolean>;
+    dailyCap: Generated<number>;
+    sendingHours: Json<MailboxHours> | null;
+    holdReason: string | null;
+    syncError: string | null;
+    syncedAt: Timestamp | null;
+    createdAt: Timestamp;
+  };
+};

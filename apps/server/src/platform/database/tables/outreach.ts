@@ -1,0 +1,1 @@
+export type OutreachTables = Record<never, never>;
