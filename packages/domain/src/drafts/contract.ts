@@ -91,6 +91,7 @@ export const draftsContract = {
   )
     .input(DraftVersion.extend({ acceptDuplicateRisk: z.boolean().optional() }))
     .output(Draft),
+  discard: call(member('draft'), 'Give up on a queued or failed draft').input(DraftVersion).output(Draft),
   recallNote: call(member('note', 'noteId'), 'Mark a research note as wrong, wherever it was used')
     .input(z.object({ noteId: Id }))
     .output(z.object({ returnedDrafts: z.int(), alreadySent: z.array(DraftSummary) })),

@@ -1,0 +1,1 @@
+export { findActivity, listActivity, recordActivity } from './store.ts';

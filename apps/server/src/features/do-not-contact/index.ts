@@ -1,0 +1,1 @@
+export { addToDoNotContact, blockReasonOf, entriesCovering } from './store.ts';

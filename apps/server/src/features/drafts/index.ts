@@ -1,0 +1,15 @@
+import type { Feature } from '#platform/feature.ts';
+import { createDecisionLine } from './decision-line.ts';
+import { readLiveDrafts } from './present.ts';
+import { draftRoutes } from './routes.ts';
+
+export { createDraft } from './create.ts';
+export { decideAll } from './decide.ts';
+export { unsubscribeUrl } from './envelope.ts';
+export { moveDraft } from './move.ts';
+export { recheckDrafts, recordNews, settleIfStale, stopContacting, stopWork } from './recheck.ts';
+export { draftSummaries, lockDraft, type StoredDraft, unsentDrafts } from './store.ts';
+
+export function draftsFeature(): Feature {
+  return { routes: { drafts: draftRoutes(createDecisionLine()) }, rows: { draft: readLiveDrafts } };
+}
