@@ -1,24 +1,24 @@
 import { fileURLToPath } from 'node:url';
-import { authFeature } from '#features/auth';
-import { workspacesFeature } from '#features/workspaces';
-import { teamFeature } from '#features/team';
+import { agentsFeature } from '#features/agents';
 import { auditFeature } from '#features/audit';
-import { operationsFeature } from '#features/operations';
-import { mailboxesFeature } from '#features/mailboxes';
-import { sendingFeature } from '#features/sending';
-import { mailSyncFeature } from '#features/mail-sync';
-import { mailFeature } from '#features/mail';
+import { authFeature } from '#features/auth';
+import { crmFeature } from '#features/crm';
+import { draftsFeature } from '#features/drafts';
+import { importsFeature } from '#features/imports';
 import { inboundFeature } from '#features/inbound';
-import { optOutsFeature } from '#features/opt-outs';
 import { integrationsFeature } from '#features/integrations';
+import { mailFeature } from '#features/mail';
+import { mailSyncFeature } from '#features/mail-sync';
+import { mailboxesFeature } from '#features/mailboxes';
+import { notificationsFeature } from '#features/notifications';
+import { operationsFeature } from '#features/operations';
+import { optOutsFeature } from '#features/opt-outs';
 import { outreachFeature } from '#features/outreach';
 import { reportsFeature } from '#features/reports';
-import { importsFeature } from '#features/imports';
-import { crmFeature } from '#features/crm';
+import { sendingFeature } from '#features/sending';
 import { tasksFeature } from '#features/tasks';
-import { notificationsFeature } from '#features/notifications';
-import { agentsFeature } from '#features/agents';
-import { draftsFeature } from '#features/drafts';
+import { teamFeature } from '#features/team';
+import { workspacesFeature } from '#features/workspaces';
 import type { Clock } from '#platform/clock.ts';
 import { openDatabase } from '#platform/database/open.ts';
 import type { Feature, Stop } from '#platform/feature.ts';
@@ -84,7 +84,15 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const database = await openDatabase(settings, log);
   const secrets = await loadSecrets(settings);
   const jobs = await startJobs(database, log);
-  const services: Services = { db: database.db, listen: database.listen, jobs, clock, secrets, settings, log };
+  const services: Services = {
+    db: database.db,
+    listen: database.listen,
+    jobs,
+    clock,
+    secrets,
+    settings,
+    log,
+  };
 
   const allNames = Object.keys(featureMakers) as FeatureName[];
   const features = new Map(allNames.map((name) => [name, options.features?.[name] ?? featureMakers[name]()]));

@@ -26,7 +26,9 @@ const DEADLOCK_TRIES = 3;
 export async function transact<T>(services: Services, work: (tx: Tx) => Promise<T>): Promise<T> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await services.db.transaction().execute((db) => work({ ...services, db, now: services.clock() }));
+      return await services.db
+        .transaction()
+        .execute((db) => work({ ...services, db, now: services.clock() }));
     } catch (error) {
       if (attempt === DEADLOCK_TRIES || (error as { code?: string }).code !== DEADLOCK) throw error;
     }

@@ -26,11 +26,21 @@ function activitiesOf(db: Db, workspaceId: string, recordId: string) {
     .where('recordId', '=', recordId);
 }
 
-export function findActivity(db: Db, workspaceId: string, recordId: string, id: string): Promise<Activity | undefined> {
+export function findActivity(
+  db: Db,
+  workspaceId: string,
+  recordId: string,
+  id: string,
+): Promise<Activity | undefined> {
   return activitiesOf(db, workspaceId, recordId).where('activities.id', '=', id).executeTakeFirst();
 }
 
-export function listActivity(db: Db, workspaceId: string, recordId: string, paging: Paging): Promise<Page<Activity>> {
+export function listActivity(
+  db: Db,
+  workspaceId: string,
+  recordId: string,
+  paging: Paging,
+): Promise<Page<Activity>> {
   return readPage(activitiesOf(db, workspaceId, recordId), paging, {
     by: ['activities.at', 'activities.id'],
     key: (row) => [row.at, row.id],

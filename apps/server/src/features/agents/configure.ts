@@ -35,7 +35,12 @@ export async function createAgent(
   return getAgent(tx.db, workspaceId, id);
 }
 
-export async function changeAgent(tx: Tx, admin: Admin, id: string, settings: Partial<AgentSettings>): Promise<Agent> {
+export async function changeAgent(
+  tx: Tx,
+  admin: Admin,
+  id: string,
+  settings: Partial<AgentSettings>,
+): Promise<Agent> {
   const { workspaceId } = admin;
   if (settings.mailboxId) await assertOwnMailbox(tx, workspaceId, settings.mailboxId);
   const before = await getAgent(tx.db, workspaceId, id);
@@ -50,12 +55,16 @@ export async function addRule(tx: Tx, admin: Admin, id: string, rule: string): P
   // The update takes the row's lock, so two rules added at once both stay.
   const { rules } = await updateAgent(tx, admin.workspaceId, id, {});
   const added = AgentSettings.shape.rules.safeParse([...new Set([...rules, rule])]);
-  if (!added.success) throw invalid({ rule: 'This agent has as many rules as it can hold. Remove one first' });
+  if (!added.success)
+    throw invalid({ rule: 'This agent has as many rules as it can hold. Remove one first' });
   return changeAgent(tx, admin, id, { rules: added.data });
 }
 
 export async function setPaused(tx: Tx, admin: Admin, id: string, paused: boolean): Promise<Agent> {
-  const agent = await updateAgent(tx, admin.workspaceId, id, { state: paused ? 'paused' : 'running', errorMessage: null });
+  const agent = await updateAgent(tx, admin.workspaceId, id, {
+    state: paused ? 'paused' : 'running',
+    errorMessage: null,
+  });
   await recordChange(tx, admin, `${paused ? 'Paused' : 'Resumed'} the agent ${agent.name}`);
   if (!paused) {
     await resetAttempts(tx, id);

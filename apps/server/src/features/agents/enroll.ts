@@ -4,8 +4,15 @@ import type { Tx } from '#platform/services.ts';
 import { findObstacle, lockProspects, openSubagents } from './prospect-store.ts';
 import { wakeAgent } from './queue.ts';
 
-export async function enroll(tx: Tx, workspaceId: string, agentId: string, contactIds: string[]): Promise<Enrolment> {
-  const prospects = new Map((await lockProspects(tx, workspaceId, contactIds)).map((prospect) => [prospect.id, prospect]));
+export async function enroll(
+  tx: Tx,
+  workspaceId: string,
+  agentId: string,
+  contactIds: string[],
+): Promise<Enrolment> {
+  const prospects = new Map(
+    (await lockProspects(tx, workspaceId, contactIds)).map((prospect) => [prospect.id, prospect]),
+  );
   const idByAddress = new Map<string | null, string>();
   const skipped: Enrolment['skipped'] = [];
 

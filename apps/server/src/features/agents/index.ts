@@ -7,7 +7,15 @@ export { recallNotes, saveNotes } from './note-store.ts';
 export { findObstacle, lockContacts, lockProspects, openSubagents } from './prospect-store.ts';
 export { agentWork, wakeAgent } from './queue.ts';
 export { getAgent, updateAgent } from './store.ts';
-export { closeSubagents, findOpenSubagent, noNextStep, type StoredSubagent, scheduleStep, setStages, updateSubagent } from './subagent-store.ts';
+export {
+  closeSubagents,
+  findOpenSubagent,
+  noNextStep,
+  type StoredSubagent,
+  scheduleStep,
+  setStages,
+  updateSubagent,
+} from './subagent-store.ts';
 
 export function agentsFeature(): Feature {
   return { routes: { agents } };

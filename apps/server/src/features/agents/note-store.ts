@@ -9,7 +9,9 @@ export async function saveNotes(
   { id: subagentId, workspaceId }: { id: string; workspaceId: string },
   notes: NewResearchNote[],
 ): Promise<ResearchNote[]> {
-  const byFingerprint = new Map(notes.map((note) => [hash('sha256', foldName(note.excerpt), 'base64url'), note]));
+  const byFingerprint = new Map(
+    notes.map((note) => [hash('sha256', foldName(note.excerpt), 'base64url'), note]),
+  );
   if (byFingerprint.size === 0) return [];
   const recalled = await tx.db
     .selectFrom('researchNotes')
@@ -38,19 +40,29 @@ export async function saveNotes(
       })),
     )
     .onConflict((conflict) =>
-      conflict.columns(['subagentId', 'fingerprint']).doUpdateSet((row) => ({ gatheredAt: row.ref('excluded.gatheredAt') })),
+      conflict
+        .columns(['subagentId', 'fingerprint'])
+        .doUpdateSet((row) => ({ gatheredAt: row.ref('excluded.gatheredAt') })),
     )
     .returningAll()
     .execute();
 }
 
 /** Marks a note and every copy of its excerpt in the workspace. */
-export function recallNotes(tx: Tx, workspaceId: string, noteId: string): Promise<{ id: string; subagentId: string }[]> {
+export function recallNotes(
+  tx: Tx,
+  workspaceId: string,
+  noteId: string,
+): Promise<{ id: string; subagentId: string }[]> {
   return tx.db
     .updateTable('researchNotes')
     .set({ recalledAt: tx.now })
     .where('workspaceId', '=', workspaceId)
-    .where('fingerprint', '=', tx.db.selectFrom('researchNotes').select('fingerprint').where('id', '=', noteId))
+    .where(
+      'fingerprint',
+      '=',
+      tx.db.selectFrom('researchNotes').select('fingerprint').where('id', '=', noteId),
+    )
     .returning(['id', 'subagentId'])
     .execute();
 }

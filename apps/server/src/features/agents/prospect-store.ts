@@ -18,7 +18,9 @@ export type Prospect = {
 /** In id order, so that two transactions never wait for each other. */
 export async function lockContacts(tx: Tx, contactIds: string[]): Promise<void> {
   await sql`/* prepared */
-    select 1 from contacts where id = any(${contactIds}::uuid[]) order by id for no key update`.execute(tx.db);
+    select 1 from contacts where id = any(${contactIds}::uuid[]) order by id for no key update`.execute(
+    tx.db,
+  );
 }
 
 export async function lockProspects(tx: Tx, workspaceId: string, contactIds: string[]): Promise<Prospect[]> {
@@ -26,7 +28,10 @@ export async function lockProspects(tx: Tx, workspaceId: string, contactIds: str
     select twin.id from contacts c
     join contacts twin on twin.workspace_id = c.workspace_id and twin.email = c.email and twin.deleted_at is null
     where c.workspace_id = ${workspaceId} and c.id = any(${contactIds}::uuid[])`.execute(tx.db);
-  await lockContacts(tx, rows.map(({ id }) => id));
+  await lockContacts(
+    tx,
+    rows.map(({ id }) => id),
+  );
   const busyWith = sql<Prospect['busyWith']>`(
     select jsonb_build_object('agentId', a.id, 'agentName', a.name, 'contactId', twin.id)
     from contacts twin

@@ -6,8 +6,12 @@ import { enroll } from './enroll.ts';
 import { getAgent, listAgents, pauseAgents } from './store.ts';
 
 export const agents = {
-  list: api.agents.list.handler(({ input, context: { services } }) => listAgents(services.db, input.workspaceId, input)),
-  get: api.agents.get.handler(({ input, context: { services, actor } }) => getAgent(services.db, actor.workspaceId, input.id)),
+  list: api.agents.list.handler(({ input, context: { services } }) =>
+    listAgents(services.db, input.workspaceId, input),
+  ),
+  get: api.agents.get.handler(({ input, context: { services, actor } }) =>
+    getAgent(services.db, actor.workspaceId, input.id),
+  ),
   create: api.agents.create.handler(({ input, context: { services, actor } }) =>
     transact(services, (tx) => createAgent(tx, actor, input)),
   ),

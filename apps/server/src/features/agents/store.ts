@@ -11,18 +11,32 @@ const counts = sql<AgentCounts>`
   || coalesce((select jsonb_object_agg(name, amount) from tallies where owner_id = agents.id), '{}')`;
 
 function agentsOf(db: Db, workspaceId: string) {
-  return db.selectFrom('agents').selectAll().select(counts.as('counts')).where('workspaceId', '=', workspaceId);
+  return db
+    .selectFrom('agents')
+    .selectAll()
+    .select(counts.as('counts'))
+    .where('workspaceId', '=', workspaceId);
 }
 
 export function getAgent(db: Db, workspaceId: string, id: string): Promise<Agent> {
-  return agentsOf(db, workspaceId).where('id', '=', id).executeTakeFirstOrThrow(() => notFound('agent'));
+  return agentsOf(db, workspaceId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('agent'));
 }
 
 export function listAgents(db: Db, workspaceId: string, paging: Paging): Promise<Page<Agent>> {
-  return readPage(agentsOf(db, workspaceId), paging, { by: ['createdAt', 'id'], key: (row) => [row.createdAt, row.id] });
+  return readPage(agentsOf(db, workspaceId), paging, {
+    by: ['createdAt', 'id'],
+    key: (row) => [row.createdAt, row.id],
+  });
 }
 
-export async function updateAgent(tx: Tx, workspaceId: string, id: string, changes: Updateable<Tables['agents']>): Promise<Agent> {
+export async function updateAgent(
+  tx: Tx,
+  workspaceId: string,
+  id: string,
+  changes: Updateable<Tables['agents']>,
+): Promise<Agent> {
   await tx.db
     .updateTable('agents')
     .set({ ...changes, updatedAt: tx.now })

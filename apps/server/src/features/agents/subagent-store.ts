@@ -9,7 +9,11 @@ export type StoredSubagent = Selectable<Tables['subagents']>;
 
 export const noNextStep = { nextStep: null, dueAt: null, attempts: 0, rewriteOf: null };
 
-export function findOpenSubagent(db: Db, workspaceId: string, contactId: string): Promise<StoredSubagent | undefined> {
+export function findOpenSubagent(
+  db: Db,
+  workspaceId: string,
+  contactId: string,
+): Promise<StoredSubagent | undefined> {
   return db
     .selectFrom('subagents')
     .selectAll()
@@ -20,7 +24,11 @@ export function findOpenSubagent(db: Db, workspaceId: string, contactId: string)
 }
 
 /** Does nothing to a closed subagent. */
-export async function updateSubagent(tx: Tx, id: string, changes: Updateable<Tables['subagents']>): Promise<void> {
+export async function updateSubagent(
+  tx: Tx,
+  id: string,
+  changes: Updateable<Tables['subagents']>,
+): Promise<void> {
   await tx.db
     .updateTable('subagents')
     .set({ lastActivityAt: tx.now, ...changes })
@@ -47,7 +55,10 @@ export async function scheduleStep(
 }
 
 /** `replied` gives way only to an email that went out after a person had seen the reply. */
-export async function setStages(tx: Tx, stages: { id: string; stage: Stage; answersReply: boolean }[]): Promise<void> {
+export async function setStages(
+  tx: Tx,
+  stages: { id: string; stage: Stage; answersReply: boolean }[],
+): Promise<void> {
   if (stages.length === 0) return;
   const ids = stages.map(({ id }) => id);
   await sql`/* prepared */

@@ -19,7 +19,12 @@ export function blockReasonOf(contact: string): RawBuilder<BlockReason | null> {
 }
 
 /** Takes lower-case addresses or domains, and returns how many were new. */
-export async function addToDoNotContact(tx: Tx, workspaceId: string, values: string[], reason: BlockReason): Promise<number> {
+export async function addToDoNotContact(
+  tx: Tx,
+  workspaceId: string,
+  values: string[],
+  reason: BlockReason,
+): Promise<number> {
   const { rows } = await sql`
     insert into do_not_contact (workspace_id, value, reason, created_at)
     select ${workspaceId}, unnest(${values}::text[]), ${reason}, ${tx.now}

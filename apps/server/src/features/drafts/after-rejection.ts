@@ -14,8 +14,11 @@ export async function afterRejection(tx: Tx, draft: StoredDraft, next: Decision[
   } else if (next === 'rewrite') {
     await setStages(tx, [{ id: subagentId, stage: 'drafting', answersReply: false }]);
     await scheduleStep(tx, subagentId, { step: kind, rewriteOf: draft.id });
-  } else if (!(await unsentDrafts(tx.db, workspaceId).where('subagentId', '=', subagentId).executeTakeFirst())) {
-    if (kind === 'first' && draft.stage !== 'replied') await stopWork(tx, workspaceId, [contactId], 'The first email was rejected');
+  } else if (
+    !(await unsentDrafts(tx.db, workspaceId).where('subagentId', '=', subagentId).executeTakeFirst())
+  ) {
+    if (kind === 'first' && draft.stage !== 'replied')
+      await stopWork(tx, workspaceId, [contactId], 'The first email was rejected');
     else await setStages(tx, [{ id: subagentId, stage: 'sent', answersReply: false }]);
   }
 }

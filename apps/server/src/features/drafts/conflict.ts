@@ -6,5 +6,8 @@ import type { StoredDraft } from './store.ts';
 export function conflictOver(draft: StoredDraft, viewerId: string): Refusal {
   const detail = describeDecision(draft, viewerId);
   if (detail) return refusal('ALREADY_HANDLED', ALREADY_HANDLED, { detail });
-  return refusal('DRAFT_CHANGED', draft.rejectReason ?? draft.notice ?? 'This draft has changed since you read it');
+  return refusal(
+    'DRAFT_CHANGED',
+    draft.rejectReason ?? draft.notice ?? 'This draft has changed since you read it',
+  );
 }

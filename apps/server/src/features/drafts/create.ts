@@ -14,7 +14,12 @@ export type NewDraft = DraftText & {
   idempotencyKey?: string;
 };
 
-type Sources = EnvelopeSources & { mailboxId: string; newsCount: number; followUpsSent: number; lastReplyId: string | null };
+type Sources = EnvelopeSources & {
+  mailboxId: string;
+  newsCount: number;
+  followUpsSent: number;
+  lastReplyId: string | null;
+};
 
 /** A conversation stays with the mailbox that began it, even if the agent has moved to another. */
 async function readSources(tx: Tx, subagentId: string): Promise<Sources> {
@@ -70,7 +75,17 @@ export async function createDraft(
     .execute();
   await tx.db
     .insertInto('draftEvents')
-    .values({ id: newId(), workspaceId, draftId: id, agentId, kind: 'created', edited: false, acknowledged: [], email: JSON.stringify(email), at: tx.now })
+    .values({
+      id: newId(),
+      workspaceId,
+      draftId: id,
+      agentId,
+      kind: 'created',
+      edited: false,
+      acknowledged: [],
+      email: JSON.stringify(email),
+      at: tx.now,
+    })
     .execute();
   await updateSubagent(tx, subagent.id, noNextStep);
   await setStages(tx, [{ id: subagent.id, stage: 'awaiting_approval', answersReply: false }]);

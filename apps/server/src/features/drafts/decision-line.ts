@@ -6,7 +6,11 @@ const MAX_PER_COMMIT = 100;
 
 type Waiting = { decision: UserDecision } & PromiseWithResolvers<StoredDraft>;
 
-export type Decide = (services: Services, workspaceId: string, decision: UserDecision) => Promise<StoredDraft>;
+export type Decide = (
+  services: Services,
+  workspaceId: string,
+  decision: UserDecision,
+) => Promise<StoredDraft>;
 
 /**
  * A workspace commits one write per disk flush. A decision that finds none under way commits at once; those
@@ -19,7 +23,8 @@ export function createDecisionLine(): Decide {
     const batch = new Map<string, Waiting>();
     const rest: Waiting[] = [];
     for (const waiting of lines.get(workspaceId) ?? []) {
-      if (batch.size < MAX_PER_COMMIT && !batch.has(waiting.decision.id)) batch.set(waiting.decision.id, waiting);
+      if (batch.size < MAX_PER_COMMIT && !batch.has(waiting.decision.id))
+        batch.set(waiting.decision.id, waiting);
       else rest.push(waiting);
     }
     lines.set(workspaceId, rest);

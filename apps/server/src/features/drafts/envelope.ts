@@ -10,12 +10,19 @@ export type EnvelopeSources = {
 };
 
 /** Null unless the server has a public HTTPS address, which one-click unsubscribe requires. */
-export function unsubscribeUrl({ settings: { publicUrl }, secrets }: Services, draftId: string): string | null {
+export function unsubscribeUrl(
+  { settings: { publicUrl }, secrets }: Services,
+  draftId: string,
+): string | null {
   if (!publicUrl?.startsWith('https://')) return null;
   return new URL(`/unsubscribe/${draftId}/${secrets.sign('unsubscribe', draftId)}`, publicUrl).href;
 }
 
-export function currentEnvelope(services: Services, draftId: string, sources: EnvelopeSources): Envelope | null {
+export function currentEnvelope(
+  services: Services,
+  draftId: string,
+  sources: EnvelopeSources,
+): Envelope | null {
   if (sources.contactEmail === null) return null;
   return {
     fromName: sources.mailboxName,

@@ -15,20 +15,35 @@ function pendingOf(db: Db, workspaceId: string, ownerId: string | undefined) {
     );
 }
 
-export function listPendingIds(db: Db, workspaceId: string, input: Paging & { ownerId?: string }): Promise<Page<{ id: string }>> {
+export function listPendingIds(
+  db: Db,
+  workspaceId: string,
+  input: Paging & { ownerId?: string },
+): Promise<Page<{ id: string }>> {
   return readPage(pendingOf(db, workspaceId, input.ownerId).select(['id', 'createdAt']), input, {
     by: ['createdAt', 'id'],
     key: (row) => [row.createdAt, row.id],
   });
 }
 
-export async function countPending(db: Db, workspaceId: string, ownerId: string | undefined): Promise<number> {
+export async function countPending(
+  db: Db,
+  workspaceId: string,
+  ownerId: string | undefined,
+): Promise<number> {
   if (ownerId === undefined) return (await readCounts(db, workspaceId)).pending;
-  const { total } = await pendingOf(db, workspaceId, ownerId).select(sql<number>`count(*)`.as('total')).executeTakeFirstOrThrow();
+  const { total } = await pendingOf(db, workspaceId, ownerId)
+    .select(sql<number>`count(*)`.as('total'))
+    .executeTakeFirstOrThrow();
   return total;
 }
 
-export function listHistory(db: Db, workspaceId: string, draftId: string, paging: Paging): Promise<Page<DraftEvent>> {
+export function listHistory(
+  db: Db,
+  workspaceId: string,
+  draftId: string,
+  paging: Paging,
+): Promise<Page<DraftEvent>> {
   const events = db
     .selectFrom('draftEvents')
     .leftJoin('users', 'users.id', 'draftEvents.actorId')
@@ -40,7 +55,11 @@ export function listHistory(db: Db, workspaceId: string, draftId: string, paging
 }
 
 /** The drafts that rest on these notes and went out, or may have. */
-export function listSentOn(db: Db, workspaceId: string, notes: { id: string; subagentId: string }[]): Promise<DraftSummary[]> {
+export function listSentOn(
+  db: Db,
+  workspaceId: string,
+  notes: { id: string; subagentId: string }[],
+): Promise<DraftSummary[]> {
   return draftSummaries(db, workspaceId)
     .where(sql<boolean>`subagent_id = any(${notes.map(({ subagentId }) => subagentId)}::uuid[])`)
     .where(sql<boolean>`note_ids && ${notes.map(({ id }) => id)}::uuid[]`)

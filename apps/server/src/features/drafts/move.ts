@@ -1,4 +1,12 @@
-import { canMove, type DraftEmail, type DraftEventKind, type DraftMove, type DraftStatus, type Stage, transitions } from '@approval/domain';
+import {
+  canMove,
+  type DraftEmail,
+  type DraftEventKind,
+  type DraftMove,
+  type DraftStatus,
+  type Stage,
+  transitions,
+} from '@approval/domain';
 import { sql } from 'kysely';
 import { setStages } from '#features/agents';
 import { newId } from '#platform/ids.ts';
@@ -6,9 +14,31 @@ import type { Tx } from '#platform/services.ts';
 import type { DraftRow, StoredDraft } from './store.ts';
 
 const changeable = [
-  'fromName', 'fromEmail', 'toEmail', 'subject', 'body', 'signature', 'footer', 'noteIds', 'newsSeen', 'edited',
-  'notice', 'previous', 'rejectReason', 'decidedBy', 'decidedAt', 'decisionKey', 'queuedAt', 'notBefore',
-  'messageId', 'providerMessageId', 'failReason', 'deliveryUnknown', 'sentAt', 'status', 'version',
+  'fromName',
+  'fromEmail',
+  'toEmail',
+  'subject',
+  'body',
+  'signature',
+  'footer',
+  'noteIds',
+  'newsSeen',
+  'edited',
+  'notice',
+  'previous',
+  'rejectReason',
+  'decidedBy',
+  'decidedAt',
+  'decisionKey',
+  'queuedAt',
+  'notBefore',
+  'messageId',
+  'providerMessageId',
+  'failReason',
+  'deliveryUnknown',
+  'sentAt',
+  'status',
+  'version',
 ] as const;
 
 export type Move = {
@@ -34,12 +64,24 @@ const effects: Record<DraftMove, { event: DraftEventKind | null; isNewVersion: b
   confirm: { event: 'sent', isNewVersion: false },
 };
 
-const stages: Partial<Record<DraftStatus, Stage>> = { pending: 'awaiting_approval', queued: 'waiting', sent: 'sent' };
+const stages: Partial<Record<DraftStatus, Stage>> = {
+  pending: 'awaiting_approval',
+  queued: 'waiting',
+  sent: 'sent',
+};
 
 const columnOf = (field: string): string => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 const columns = sql.raw(changeable.map(columnOf).join(', '));
 
-export function emailOf({ fromName, fromEmail, toEmail, subject, body, signature, footer }: DraftEmail): DraftEmail {
+export function emailOf({
+  fromName,
+  fromEmail,
+  toEmail,
+  subject,
+  body,
+  signature,
+  footer,
+}: DraftEmail): DraftEmail {
   return { fromName, fromEmail, toEmail, subject, body, signature, footer };
 }
 
@@ -54,7 +96,11 @@ export async function moveDrafts(tx: Tx, moves: Move[]): Promise<StoredDraft[]> 
     if (!canMove(draft.status, move)) throw new Error(`A ${draft.status} draft cannot ${move}`);
     const { event, isNewVersion } = effects[move];
     const changes = { ...set, status: transitions[move].to, version: draft.version + Number(isNewVersion) };
-    const after = { ...draft, ...changes, decidedByName: set?.decidedBy === null ? null : draft.decidedByName };
+    const after = {
+      ...draft,
+      ...changes,
+      decidedByName: set?.decidedBy === null ? null : draft.decidedByName,
+    };
     moved.push(after);
     return {
       id: draft.id,
@@ -92,7 +138,9 @@ export async function moveDrafts(tx: Tx, moves: Move[]): Promise<StoredDraft[]> 
     tx,
     moved.flatMap(({ subagentId, status, newsSeen, newsCount }) => {
       const stage = stages[status];
-      return stage ? { id: subagentId, stage, answersReply: status === 'sent' && newsSeen === newsCount } : [];
+      return stage
+        ? { id: subagentId, stage, answersReply: status === 'sent' && newsSeen === newsCount }
+        : [];
     }),
   );
   return moved;

@@ -21,13 +21,23 @@ export async function presentDraft(services: Services, draft: StoredDraft): Prom
   return presented as Draft;
 }
 
-export async function readLiveDrafts(services: Services, workspaceId: string, ids: string[]): Promise<(Draft | DraftOutcome)[]> {
+export async function readLiveDrafts(
+  services: Services,
+  workspaceId: string,
+  ids: string[],
+): Promise<(Draft | DraftOutcome)[]> {
   const { rows } = await sql<DraftOutcome>`/* prepared */
     select id, status, version, edited, decided_by, decided_at,
       (select display_name from users where id = decided_by) as decided_by_name
     from drafts where id = any(${ids}::uuid[]) and workspace_id = ${workspaceId}`.execute(services.db);
-  const { pending = [], other = [] } = Object.groupBy(rows, ({ status }) => (status === 'pending' ? status : 'other'));
+  const { pending = [], other = [] } = Object.groupBy(rows, ({ status }) =>
+    status === 'pending' ? status : 'other',
+  );
   if (pending.length === 0) return other;
-  const stored = await readDrafts(services, workspaceId, pending.map(({ id }) => id));
+  const stored = await readDrafts(
+    services,
+    workspaceId,
+    pending.map(({ id }) => id),
+  );
   return [...other, ...(await presentDrafts(services, stored)).map((draft) => Draft.parse(draft))];
 }

@@ -7,7 +7,13 @@ import { currentEnvelope } from './envelope.ts';
 import { emailOf, type Move, moveDrafts } from './move.ts';
 import { lockDrafts, type StoredDraft, unsentDrafts } from './store.ts';
 
-export const undecided = { decidedBy: null, decidedAt: null, decisionKey: null, queuedAt: null, notBefore: null };
+export const undecided = {
+  decidedBy: null,
+  decidedAt: null,
+  decisionKey: null,
+  queuedAt: null,
+  notBefore: null,
+};
 
 export function stalenessOf(tx: Tx, draft: StoredDraft): Staleness | null {
   return findStaleness(
@@ -63,7 +69,8 @@ export async function recheckDrafts(tx: Tx, workspaceId: string, scope: RecheckS
   if (ids.length === 0) return 0;
 
   const moves = (await lockDrafts(tx, workspaceId, ids)).flatMap((draft) => {
-    const isSettled = draft.status === 'failed' ? !draft.deliveryUnknown : ['pending', 'queued'].includes(draft.status);
+    const isSettled =
+      draft.status === 'failed' ? !draft.deliveryUnknown : ['pending', 'queued'].includes(draft.status);
     const staleness = isSettled && stalenessOf(tx, draft);
     return staleness ? moveBack(tx, draft, staleness) : [];
   });
@@ -72,11 +79,20 @@ export async function recheckDrafts(tx: Tx, workspaceId: string, scope: RecheckS
 }
 
 /** A human reply, or a teammate's own email to the contact: every unsent draft to them needs another look. */
-export async function recordNews(tx: Tx, workspaceId: string, contactIds: string[], news: News): Promise<void> {
+export async function recordNews(
+  tx: Tx,
+  workspaceId: string,
+  contactIds: string[],
+  news: News,
+): Promise<void> {
   await lockContacts(tx, contactIds);
   await tx.db
     .updateTable('contacts')
-    .set({ newsCount: sql`news_count + 1`, lastNews: news, lastRepliedAt: news === 'reply' ? tx.now : undefined })
+    .set({
+      newsCount: sql`news_count + 1`,
+      lastNews: news,
+      lastRepliedAt: news === 'reply' ? tx.now : undefined,
+    })
     .where('workspaceId', '=', workspaceId)
     .where(sql<boolean>`id = any(${contactIds}::uuid[])`)
     .execute();
@@ -84,14 +100,24 @@ export async function recordNews(tx: Tx, workspaceId: string, contactIds: string
 }
 
 /** Closes the contacts' subagents and stops their unsent drafts. */
-export async function stopWork(tx: Tx, workspaceId: string, contactIds: string[], reason: string): Promise<void> {
+export async function stopWork(
+  tx: Tx,
+  workspaceId: string,
+  contactIds: string[],
+  reason: string,
+): Promise<void> {
   await lockContacts(tx, contactIds);
   await closeSubagents(tx, contactIds, reason);
   await recheckDrafts(tx, workspaceId, { contactIds });
 }
 
 /** Puts lower-case addresses or domains on the do-not-contact list, and returns how many were new. */
-export async function stopContacting(tx: Tx, workspaceId: string, values: string[], reason: BlockReason): Promise<number> {
+export async function stopContacting(
+  tx: Tx,
+  workspaceId: string,
+  values: string[],
+  reason: BlockReason,
+): Promise<number> {
   const added = await addToDoNotContact(tx, workspaceId, values, reason);
   const isCovered = values.every((value) => value.includes('@'))
     ? sql<boolean>`email = any(${values}::text[])`
@@ -104,6 +130,11 @@ export async function stopContacting(tx: Tx, workspaceId: string, values: string
     .where('deletedAt', 'is', null)
     .where(isCovered)
     .execute();
-  await stopWork(tx, workspaceId, contacts.map(({ id }) => id), blockedBecause[reason]);
+  await stopWork(
+    tx,
+    workspaceId,
+    contacts.map(({ id }) => id),
+    blockedBecause[reason],
+  );
   return added;
 }

@@ -17,9 +17,16 @@ export function draftRoutes(decide: Decide): Routes['drafts'] {
       const { db } = services;
       const { workspaceId, ownerId } = input;
       const { items, nextCursor } = await listPendingIds(db, workspaceId, input);
-      const drafts = await readDrafts(services, workspaceId, items.map(({ id }) => id));
+      const drafts = await readDrafts(
+        services,
+        workspaceId,
+        items.map(({ id }) => id),
+      );
       return {
-        items: await presentDrafts(services, drafts.filter(({ status }) => status === 'pending')),
+        items: await presentDrafts(
+          services,
+          drafts.filter(({ status }) => status === 'pending'),
+        ),
         nextCursor,
         total: await countPending(db, workspaceId, ownerId),
       };

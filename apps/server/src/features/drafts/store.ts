@@ -36,7 +36,11 @@ export function isoTime(column: string): RawBuilder<string> {
 }
 
 /** In the order of `ids`, without those that are not the workspace's. */
-export async function readDrafts({ db, clock }: Services, workspaceId: string, ids: string[]): Promise<StoredDraft[]> {
+export async function readDrafts(
+  { db, clock }: Services,
+  workspaceId: string,
+  ids: string[],
+): Promise<StoredDraft[]> {
   const { rows } = await sql<StoredDraft>`/* prepared */
     select d.*, a.name as agent_name, a.state as agent_state, s.stage,
       exists(select from subagents where agent_id = a.id and next_step is not null and due_at <= ${clock()}) as agent_has_work,
@@ -82,7 +86,10 @@ export async function lockDraft(tx: Tx, workspaceId: string, id: string): Promis
 }
 
 /** Rows that fit `DraftSummary`, for other lists of drafts to narrow and order. */
-export function draftSummaries(db: Db, workspaceId: string): SelectQueryBuilder<Tables, 'drafts', DraftRow & DraftSummary> {
+export function draftSummaries(
+  db: Db,
+  workspaceId: string,
+): SelectQueryBuilder<Tables, 'drafts', DraftRow & DraftSummary> {
   return db
     .selectFrom('drafts')
     .selectAll('drafts')
@@ -97,7 +104,10 @@ export function draftSummaries(db: Db, workspaceId: string): SelectQueryBuilder<
     .where('drafts.workspaceId', '=', workspaceId);
 }
 
-export function unsentDrafts(db: Db, workspaceId: string): SelectQueryBuilder<Tables, 'drafts', { id: string }> {
+export function unsentDrafts(
+  db: Db,
+  workspaceId: string,
+): SelectQueryBuilder<Tables, 'drafts', { id: string }> {
   return db
     .selectFrom('drafts')
     .select('id')

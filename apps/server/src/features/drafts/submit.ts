@@ -1,5 +1,13 @@
 import type { DraftKind, Submission } from '@approval/domain';
-import { findObstacle, findOpenSubagent, getAgent, lockProspects, openSubagents, type StoredSubagent, saveNotes } from '#features/agents';
+import {
+  findObstacle,
+  findOpenSubagent,
+  getAgent,
+  lockProspects,
+  openSubagents,
+  type StoredSubagent,
+  saveNotes,
+} from '#features/agents';
 import { refusal } from '#platform/http/errors.ts';
 import type { Tx } from '#platform/services.ts';
 import { createDraft } from './create.ts';
@@ -7,7 +15,10 @@ import { draftSummaries } from './store.ts';
 
 async function nextKind(tx: Tx, { id, workspaceId, stage }: StoredSubagent): Promise<DraftKind> {
   if (stage === 'replied') return 'answer';
-  const sent = await draftSummaries(tx.db, workspaceId).where('subagentId', '=', id).where('status', '=', 'sent').executeTakeFirst();
+  const sent = await draftSummaries(tx.db, workspaceId)
+    .where('subagentId', '=', id)
+    .where('status', '=', 'sent')
+    .executeTakeFirst();
   return sent ? 'follow_up' : 'first';
 }
 
@@ -18,7 +29,10 @@ export async function submit(tx: Tx, workspaceId: string, submission: Submission
   if (!prospect || prospect.deletedAt) throw refusal('NOT_FOUND', 'contactId: That contact does not exist');
 
   const earlier =
-    idempotencyKey && (await draftSummaries(tx.db, workspaceId).where('idempotencyKey', '=', idempotencyKey).executeTakeFirst());
+    idempotencyKey &&
+    (await draftSummaries(tx.db, workspaceId)
+      .where('idempotencyKey', '=', idempotencyKey)
+      .executeTakeFirst());
   if (earlier) {
     if (earlier.contactId === contactId && earlier.agentId === agentId) return earlier.id;
     throw refusal('CONFLICT', 'idempotencyKey: This key was used for another contact or agent');
@@ -26,7 +40,10 @@ export async function submit(tx: Tx, workspaceId: string, submission: Submission
 
   const agent = await getAgent(tx.db, workspaceId, agentId);
   if (agent.state !== 'running') {
-    throw refusal('CONFLICT', `${agent.name} ${agent.state === 'paused' ? 'is paused' : 'has stopped on an error'}`);
+    throw refusal(
+      'CONFLICT',
+      `${agent.name} ${agent.state === 'paused' ? 'is paused' : 'has stopped on an error'}`,
+    );
   }
   const obstacle = findObstacle(prospect);
   if (obstacle) throw refusal('CONFLICT', `${prospect.name} cannot be emailed. ${obstacle}`);
@@ -39,5 +56,11 @@ export async function submit(tx: Tx, workspaceId: string, submission: Submission
   const subagent = open ?? ((await openSubagents(tx, agent, [contactId], 'external'))[0] as StoredSubagent);
   const notes = await saveNotes(tx, subagent, research);
   const kind = open ? await nextKind(tx, open) : 'first';
-  return createDraft(tx, subagent, { kind, subject, body, noteIds: notes.map(({ id }) => id), idempotencyKey });
+  return createDraft(tx, subagent, {
+    kind,
+    subject,
+    body,
+    noteIds: notes.map(({ id }) => id),
+    idempotencyKey,
+  });
 }

@@ -15,7 +15,13 @@ const keys = new WeakMap<object, ReturnType<typeof crypto.subtle.importKey>>();
 function signingKey({ secrets }: Services): ReturnType<typeof crypto.subtle.importKey> {
   const key =
     keys.get(secrets) ??
-    crypto.subtle.importKey('raw', Buffer.from(secrets.key('access-token')), { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
+    crypto.subtle.importKey(
+      'raw',
+      Buffer.from(secrets.key('access-token')),
+      { name: 'HMAC', hash: 'SHA-256' },
+      false,
+      ['sign', 'verify'],
+    );
   keys.set(secrets, key);
   return key;
 }
@@ -32,18 +38,26 @@ export async function signAccessToken(services: Services, { userId, sessionId }:
     .sign(await signingKey(services));
 }
 
-export async function verifyAccessToken(services: Services, token: string): Promise<Caller & { expiresAt: number }> {
+export async function verifyAccessToken(
+  services: Services,
+  token: string,
+): Promise<Caller & { expiresAt: number }> {
   try {
-    const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(token, await signingKey(services), {
-      issuer,
-      audience,
-      algorithms: ['HS256'],
-      requiredClaims: ['sub', 'sid', 'exp'],
-      currentDate: services.clock(),
-    });
+    const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(
+      token,
+      await signingKey(services),
+      {
+        issuer,
+        audience,
+        algorithms: ['HS256'],
+        requiredClaims: ['sub', 'sid', 'exp'],
+        currentDate: services.clock(),
+      },
+    );
     return { userId: payload.sub, sessionId: payload.sid, expiresAt: payload.exp * 1000 };
   } catch (error) {
-    if (error instanceof errors.JOSEError) throw refusal('UNAUTHORIZED', 'The access token is missing, invalid or expired');
+    if (error instanceof errors.JOSEError)
+      throw refusal('UNAUTHORIZED', 'The access token is missing, invalid or expired');
     throw error;
   }
 }

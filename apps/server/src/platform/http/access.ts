@@ -6,7 +6,13 @@ import { type Caller, verifyAccessToken } from './access-token.ts';
 import { invalid, notFound, type Refusal, refusal } from './errors.ts';
 
 /** Who acts in a workspace. An API key acts for its maker, as a member, and has no session. */
-export type Actor = { workspaceId: string; userId: string; displayName: string; role: Role; sessionId: string | null };
+export type Actor = {
+  workspaceId: string;
+  userId: string;
+  displayName: string;
+  role: Role;
+  sessionId: string | null;
+};
 
 const tables: Record<Exclude<Resource, 'workspace' | 'record'> | Entity, string> = {
   invite: 'invites',
@@ -35,13 +41,22 @@ const signedOut = (): Refusal => refusal('UNAUTHORIZED', 'This session has ended
 export async function authenticate(services: Services, token: string): Promise<Caller> {
   if (token.startsWith(API_KEY_PREFIX)) throw refusal('FORBIDDEN', 'An API key cannot make this call');
   const caller = await verifyAccessToken(services, token);
-  const session = await services.db.selectFrom('sessions').select('id').where('id', '=', caller.sessionId).executeTakeFirst();
+  const session = await services.db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', caller.sessionId)
+    .executeTakeFirst();
   if (!session) throw signedOut();
   return caller;
 }
 
 /** Finds the workspace that an input is about, and checks the token's rights in it, in one query. */
-export async function authorize(services: Services, token: string, access: WorkspaceAccess, input: unknown): Promise<Actor> {
+export async function authorize(
+  services: Services,
+  token: string,
+  access: WorkspaceAccess,
+  input: unknown,
+): Promise<Actor> {
   const caller = token.startsWith(API_KEY_PREFIX) ? null : await verifyAccessToken(services, token);
   const target = findTarget(access, input);
   const { rows } = await (caller
@@ -66,12 +81,18 @@ export async function authorize(services: Services, token: string, access: Works
 }
 
 /** Another workspace's resource is refused exactly like one that does not exist. */
-function findTarget({ resource, field }: WorkspaceAccess, input: unknown): { workspaceId: RawBuilder<string>; refuse(): Refusal } {
+function findTarget(
+  { resource, field }: WorkspaceAccess,
+  input: unknown,
+): { workspaceId: RawBuilder<string>; refuse(): Refusal } {
   const fields: Record<string, unknown> = Object(input);
   const { data: id } = Id.safeParse(fields[field]);
   if (!id) throw invalid({ [field]: 'must be an id' });
   if (resource === 'workspace') {
-    return { workspaceId: sql`${id}`, refuse: () => refusal('FORBIDDEN', 'You are not a member of this workspace') };
+    return {
+      workspaceId: sql`${id}`,
+      refuse: () => refusal('FORBIDDEN', 'You are not a member of this workspace'),
+    };
   }
   const name = resource === 'record' ? Entity.safeParse(fields.entity).data : resource;
   if (!name) throw invalid({ entity: 'Use contact, company or deal' });

@@ -9,9 +9,17 @@ import { serveWebApps, type WebApps } from './web-apps.ts';
 
 export const MAX_JSON_BYTES = 1024 * 1024;
 
-export async function createApp(services: Services, features: Feature[], webApps: WebApps): Promise<FastifyInstance> {
+export async function createApp(
+  services: Services,
+  features: Feature[],
+  webApps: WebApps,
+): Promise<FastifyInstance> {
   const { settings, log, db } = services;
-  const app = Fastify({ bodyLimit: MAX_JSON_BYTES, trustProxy: settings.trustProxy, requestTimeout: 5 * 60_000 });
+  const app = Fastify({
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: settings.trustProxy,
+    requestTimeout: 5 * 60_000,
+  });
   // Only JSON: a form on another site cannot send it, so the refresh cookie needs no further guard.
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler((error, _request, reply) => {

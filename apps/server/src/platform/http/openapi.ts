@@ -53,7 +53,10 @@ export async function describeApi(): Promise<object> {
       ),
       '/imports/csv': rawCall(
         'Import records from a CSV file',
-        [['workspaceId', 'query'], ['entity', 'query']],
+        [
+          ['workspaceId', 'query'],
+          ['entity', 'query'],
+        ],
         ['text/csv'],
       ),
     },

@@ -9,7 +9,11 @@ export type WebApps = { phone: string; console: string };
 
 const HASHED_FILE = /[\\/](?:_expo[\\/]static|assets)[\\/]/;
 
-export async function serveWebApps(app: FastifyInstance, folders: WebApps, sentryDsn?: string): Promise<void> {
+export async function serveWebApps(
+  app: FastifyInstance,
+  folders: WebApps,
+  sentryDsn?: string,
+): Promise<void> {
   await app.register(helmet, {
     // Whether to insist on HTTPS is for the proxy that provides it.
     strictTransportSecurity: false,
@@ -21,7 +25,10 @@ export async function serveWebApps(app: FastifyInstance, folders: WebApps, sentr
     },
   });
 
-  for (const [prefix, root] of [['/', folders.phone], ['/console', folders.console]] as const) {
+  for (const [prefix, root] of [
+    ['/', folders.phone],
+    ['/console', folders.console],
+  ] as const) {
     await app.register(
       async (scope) => {
         await scope.register(fastifyStatic, {
@@ -30,7 +37,10 @@ export async function serveWebApps(app: FastifyInstance, folders: WebApps, sentr
           cacheControl: false,
           suppressWarning: true,
           setHeaders: (reply, path) =>
-            reply.header('cache-control', HASHED_FILE.test(join(path)) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+            reply.header(
+              'cache-control',
+              HASHED_FILE.test(join(path)) ? 'public, max-age=31536000, immutable' : 'no-cache',
+            ),
         });
         scope.setNotFoundHandler((request, reply) => {
           const [path = ''] = request.url.split('?');

@@ -1,4 +1,12 @@
-import type { Change, ChangesFrame, Counts, LiveEntity, ReadyFrame, RowEntity, SignalEntity } from '@approval/domain';
+import type {
+  Change,
+  ChangesFrame,
+  Counts,
+  LiveEntity,
+  ReadyFrame,
+  RowEntity,
+  SignalEntity,
+} from '@approval/domain';
 import { sql } from 'kysely';
 import { countsOf } from '../database/counts.ts';
 import type { RowReaders } from '../feature.ts';
@@ -47,6 +55,7 @@ export async function readFrame(
     const current = new Map((await read(services, workspaceId, ids)).map((row) => [row.id, row]));
     changes.push(...ids.map((id) => ({ entity, id, row: current.get(id) ?? null }) as Change));
   }
-  if (byEntity.has('draft') || byEntity.has('thread')) changes.push({ entity: 'counts', id: workspaceId, row: counts });
+  if (byEntity.has('draft') || byEntity.has('thread'))
+    changes.push({ entity: 'counts', id: workspaceId, row: counts });
   return { type: 'changes', cursor, changes, touched };
 }

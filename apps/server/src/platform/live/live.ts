@@ -16,7 +16,11 @@ const SERVER_ERROR = 1011;
 export type Live = { connections(): number; close(): void };
 
 export async function serveLive(server: Server, services: Services, readers: RowReaders): Promise<Live> {
-  const sockets = new WebSocketServer({ noServer: true, path: LIVE_PATH, maxPayload: MAX_CLIENT_FRAME_BYTES });
+  const sockets = new WebSocketServer({
+    noServer: true,
+    path: LIVE_PATH,
+    maxPayload: MAX_CLIENT_FRAME_BYTES,
+  });
   const channels = new Map<string, Channel>();
   const subscribers = new Map<WebSocket, Subscriber>();
   const framesThisBeat = new Map<WebSocket, number>();

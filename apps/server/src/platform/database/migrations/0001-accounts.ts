@@ -8,6 +8,8 @@ create table users (
   created_at timestamptz not null
 );
 
+create unique index users_one_first on users (is_first) where is_first;
+
 create table sessions (
   id uuid primary key,
   user_id uuid not null references users on delete cascade,

@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import type { Log } from '../log.ts';
+import type { Settings } from '../settings.ts';
+import type { Database } from './db.ts';
+import { migrations } from './migrations/index.ts';
+
+const UNIQUE_VIOLATION = '23505';
+
+async function migrate({ db, runScript }: Database): Promise<void> {
+  const lock = `select pg_advisory_xact_lock(hashtext('migrations'));`;
+  await runScript(`${lock} create table if not exists migrations (name text primary key)`);
+  const { rows } = await sql<{ name: string }>`select name from migrations`.execute(db);
+  const done = new Set(rows.map(({ name }) => name));
+  if (!done.isSubsetOf(new Set(Object.keys(migrations)))) {
+    throw new Error('This database was last used by a newer release. Upgrade to open it.');
+  }
+  for (const [name, script] of Object.entries(migrations)) {
+    if (done.has(name)) continue;
+    // The insert comes first, so a process that lost the race for this migration fails on it and moves on.
+    await runScript(`${lock} insert into migrations values ('${name}'); ${script}`).catch((error) => {
+      if (error.code !== UNIQUE_VIOLATION || error.table !== 'migrations') throw error;
+    });
+  }
+}
+
+export async function openDatabase(
+  { dataDir, databaseUrl }: Pick<Settings, 'dataDir' | 'databaseUrl'>,
+  log: Log,
+): Promise<Database> {
+  const database = databaseUrl
+    ? (await import('./postgres.ts')).openPostgres(databaseUrl, log)
+    : await (await import('./embedded.ts')).openEmbedded(dataDir, log);
+  try {
+    await migrate(database);
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

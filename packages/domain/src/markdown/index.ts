@@ -1,0 +1,2 @@
+export * from './parse.ts';
+export * from './render.ts';
