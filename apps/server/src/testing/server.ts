@@ -18,8 +18,12 @@ export function createTestClock() {
   const now = () => new Date(fixed ?? Date.now());
   return {
     now,
-    set: (time?: Date | string) => void (fixed = time === undefined ? undefined : new Date(time).getTime()),
-    advance: (ms: number) => void (fixed = now().getTime() + ms),
+    set(time?: Date | string) {
+      fixed = time === undefined ? undefined : new Date(time).getTime();
+    },
+    advance(ms: number) {
+      fixed = now().getTime() + ms;
+    },
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Feature } from '#platform/feature.ts';
+import { startReaders } from './readers.ts';
 
 export function mailSyncFeature(): Feature {
-  return {};
+  return { start: startReaders };
 }

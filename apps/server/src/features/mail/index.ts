@@ -1,5 +1,10 @@
 import type { Feature } from '#platform/feature.ts';
+import { mail } from './routes.ts';
+import { readThreads } from './store.ts';
+
+export { fileMessage, findParent, type StoredMessage } from './file-message.ts';
+export { getThread } from './store.ts';
 
 export function mailFeature(): Feature {
-  return {};
+  return { routes: { mail }, rows: { thread: readThreads } };
 }

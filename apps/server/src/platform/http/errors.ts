@@ -1,5 +1,6 @@
 import { type ErrorBody, type ErrorCode, type ErrorData, errorStatus } from '@approval/domain';
 import { ORPCError, ValidationError } from '@orpc/server';
+import type { ZodType } from 'zod';
 import type { Log } from '../log.ts';
 
 export type Refusal = ORPCError<string, ErrorData | undefined>;
@@ -21,6 +22,17 @@ export function invalid(messages: Record<string, string>): Refusal {
   return refusal('BAD_REQUEST', message, { fields: Object.fromEntries(named) });
 }
 
+function invalidBy(issues: readonly { path?: readonly unknown[]; message: string }[]): Refusal {
+  return invalid(Object.fromEntries(issues.map(({ path, message }) => [path?.join('.') || 'body', message])));
+}
+
+/** For the routes outside the contract. */
+export function parseInput<Output>(schema: ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  throw invalidBy(result.error.issues);
+}
+
 /** PostgreSQL's class for values it cannot take, such as the year 0 or a made-up cursor. */
 const DATA_EXCEPTION = /^22...$/;
 
@@ -28,8 +40,7 @@ const DATA_EXCEPTION = /^22...$/;
 export function toRefusal(error: unknown, log: Log): Refusal {
   if (error instanceof ORPCError && error.status < 500) {
     if (!(error.cause instanceof ValidationError)) return error;
-    const problems = error.cause.issues.map(({ path, message }) => [path?.join('.') || 'body', message]);
-    return invalid(Object.fromEntries(problems));
+    return invalidBy(error.cause.issues);
   }
   const { statusCode, code, message } = error as { statusCode?: number; code?: string; message: string };
   if (statusCode === 413) return refusal('PAYLOAD_TOO_LARGE', 'The request body is too large');

@@ -13,6 +13,7 @@ create table mailboxes (
   daily_cap integer not null default 50,
   sending_hours jsonb,
   hold_reason text,
+  released_at timestamptz,
   sync_error text,
   synced_at timestamptz,
   created_at timestamptz not null,

@@ -45,6 +45,7 @@ create index on drafts (workspace_id, sent_at, id) where status = 'sent';
 create index on drafts (subagent_id);
 create index on drafts (contact_id);
 create index on drafts (workspace_id, message_id) where message_id is not null;
+create index on drafts (workspace_id, provider_message_id) where provider_message_id is not null;
 create unique index on drafts (workspace_id, idempotency_key) where idempotency_key is not null;
 
 create table draft_events (

@@ -41,6 +41,7 @@ create table messages (
   received_at timestamptz not null,
   unique (workspace_id, message_id, mailbox_id)
 );
+create index on messages (mailbox_id, received_at) where kind = 'bounce';
 create index on messages (thread_id, received_at, id);
 create index on messages (contact_id, received_at, id) where contact_id is not null;
 `;

@@ -16,6 +16,8 @@ export type MailboxTables = {
     dailyCap: Generated<number>;
     sendingHours: Json<MailboxHours> | null;
     holdReason: string | null;
+    /** Bounces from before this no longer count toward a hold. */
+    releasedAt: Timestamp | null;
     syncError: string | null;
     syncedAt: Timestamp | null;
     createdAt: Timestamp;

@@ -1,0 +1,1 @@
+export { confirmDelivery, recordDelivery, referencesAfter } from './record-delivery.ts';

@@ -1,0 +1,63 @@
+import { sql } from 'kysely';
+import { receiveArrived } from '#features/inbound';
+import { getMailbox, reportSync } from '#features/mailboxes';
+import { transportFor } from '#features/transports';
+import type { Stop } from '#platform/feature.ts';
+import { newId } from '#platform/ids.ts';
+import type { Services } from '#platform/services.ts';
+
+const RENEW_MS = 10_000;
+const LEASE_MS = 3 * RENEW_MS;
+
+/** Keeps one IMAP reader per mailbox across all processes, by a lease that its holder renews. */
+export async function startReaders(services: Services): Promise<Stop> {
+  const { db, clock, log } = services;
+  const holder = newId();
+  const readers = new Map<string, { credentials: string; stop: Stop }>();
+  let turn = Promise.resolve();
+  let isStopped = false;
+
+  async function renew(): Promise<void> {
+    if (isStopped) return;
+    const now = clock();
+    const { rows } = await sql<{ id: string; credentials: string }>`
+      insert into imap_readers as old
+      select id, ${holder}, ${new Date(now.getTime() + LEASE_MS)} from mailboxes where reads_imap order by id
+      on conflict (mailbox_id) do update set holder = excluded.holder, lease_until = excluded.lease_until
+      where old.holder = excluded.holder or old.lease_until <= ${now}
+      returning mailbox_id as id, (select credentials from mailboxes where id = mailbox_id)`.execute(db);
+    const ours = new Map(rows.map(({ id, credentials }) => [id, credentials]));
+
+    for (const [id, reader] of readers) {
+      if (ours.get(id) === reader.credentials) continue;
+      readers.delete(id);
+      void reader.stop();
+    }
+    for (const [id, credentials] of ours) {
+      if (readers.has(id)) continue;
+      const mailbox = await getMailbox(db, id);
+      const stop = transportFor(services, mailbox).onInbound(
+        (mail) => receiveArrived(services, mailbox, mail),
+        (problem) =>
+          reportSync(services, id, problem).catch((err) => log.warn({ err }, 'A sync result was not stored')),
+      );
+      readers.set(id, { credentials, stop });
+    }
+  }
+
+  function renewInTurn(): void {
+    turn = turn.then(renew).catch((err) => log.warn({ err }, 'The mailbox readers could not be renewed'));
+  }
+
+  await services.listen('mailboxes', renewInTurn);
+  const timer = setInterval(renewInTurn, RENEW_MS);
+  renewInTurn();
+
+  return async () => {
+    isStopped = true;
+    clearInterval(timer);
+    await turn;
+    await Promise.all(readers.values().map(({ stop }) => stop()));
+    await db.deleteFrom('imapReaders').where('holder', '=', holder).execute();
+  };
+}
