@@ -4,13 +4,13 @@ import { max } from 'date-fns/max';
 
 const MORNING_HOUR = 9;
 
-interface Silence {
+type Silence = {
   lastSentAt: Date;
   workingDays: number;
   timeZone: string;
   /** When an out-of-office notice says the prospect is back. */
   awayUntil: Date | null;
-}
+};
 
 /** Working days are Monday to Friday where the prospect is. */
 export function followUpTime({ lastSentAt, workingDays, timeZone, awayUntil }: Silence): Date {

@@ -11,20 +11,20 @@ const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 /** Which addresses may be reached. By default, public ones only. */
 export type Network = Parameters<typeof useAgent>[1];
 
-export interface Download {
+export type Download = {
   url: URL;
   status: number;
   contentType: string;
   /** The first megabyte. */
   bytes: Buffer;
-}
+};
 
-interface Options {
+type Options = {
   network: Network;
   signal: AbortSignal;
   /** Asked before every hop, since a redirect may lead to a page or a site with other rules. */
   mayVisit?: (url: URL) => Promise<boolean>;
-}
+};
 
 export async function download(start: URL, options: Options): Promise<Download> {
   let url = start;

@@ -1,2 +1,3 @@
-export { createSiteReader, type Finding, type SiteReader } from './read-site.ts';
+export { createSiteReader, type SiteReader } from './read-site.ts';
 export { isReservedDomain } from './reserved-domains.ts';
+export { createSiteMemory } from './site-memory.ts';

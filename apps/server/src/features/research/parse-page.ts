@@ -12,13 +12,13 @@ const MIN_PARAGRAPH = 50;
 const NOT_PROSE =
   'script, style, noscript, template, svg, nav, footer, aside, form, dialog, [hidden], [aria-hidden="true"], [id*="cookie"]';
 
-export interface Page {
+export type Page = {
   url: URL;
   title: string;
   /** Whole paragraphs or their start, word for word. Empty when the page has no prose. */
   excerpt: string;
   links: URL[];
-}
+};
 
 export function parsePage({ url, bytes, contentType }: Download): Page {
   const type = new MIMEType(contentType);

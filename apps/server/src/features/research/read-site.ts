@@ -1,3 +1,4 @@
+import type { NewResearchNote } from '@approval/domain';
 import type { Network } from './download.ts';
 import type { Page } from './parse-page.ts';
 
@@ -8,15 +9,8 @@ const SECTIONS = [
   { label: 'Company news', names: ['news', 'newsroom', 'press', 'press-releases', 'blog'] },
 ];
 
-export interface Finding {
-  sourceTitle: string;
-  excerpt: string;
-  sourceLabel: string;
-  url: string | null;
-}
-
 /** Reads a company's home, about and news pages. What cannot be read is left out, so it never fails. */
-export type SiteReader = (home: URL, signal: AbortSignal) => Promise<Finding[]>;
+export type SiteReader = (home: URL, signal: AbortSignal) => Promise<NewResearchNote[]>;
 
 export function createSiteReader(network?: Network): SiteReader {
   return async (home, stop) => {
@@ -54,6 +48,6 @@ function pageName(link: URL): string | undefined {
   return link.pathname.toLowerCase().split('/').findLast(Boolean)?.split('.')[0];
 }
 
-function toFinding(page: Page, sourceLabel: string): Finding {
+function toFinding(page: Page, sourceLabel: string): NewResearchNote {
   return { sourceTitle: page.title, excerpt: page.excerpt, sourceLabel, url: page.url.href };
 }

@@ -12,18 +12,13 @@ const Email = z
   .object({ subject: z.string(), body: z.string() })
   .refine((email) => DraftText.safeParse(email).success);
 
-export interface TokenUse {
-  inputTokens: number;
-  outputTokens: number;
-}
-
-interface Question {
+type Question = {
   instructions: string;
   prompt: string;
   signal: AbortSignal;
   /** Called for every answer, unusable ones too: they are billed all the same. */
-  onUsage: (usage: TokenUse) => void;
-}
+  onUsage: (tokens: number) => Promise<void>;
+};
 
 /** One request. Retrying is left to the agent loop, so that attempts never multiply. */
 export async function askModel(
@@ -40,8 +35,7 @@ export async function askModel(
       maxRetries: 0,
       abortSignal: signal,
       providerOptions: { anthropic: { structuredOutputMode: 'outputFormat' }, openai: { store: false } },
-      onStepEnd: ({ usage }) =>
-        onUsage({ inputTokens: usage.inputTokens ?? 0, outputTokens: usage.outputTokens ?? 0 }),
+      onStepEnd: ({ usage }) => onUsage((usage.inputTokens ?? 0) + (usage.outputTokens ?? 0)),
     });
     return DraftText.parse(output);
   } catch (error) {

@@ -1,12 +1,12 @@
 import type { WriterProvider } from '@approval/domain';
 import type { LanguageModel } from 'ai';
 
-export interface ModelConnection {
+export type ModelConnection = {
   provider: Exclude<WriterProvider, 'local'>;
   model: string;
   baseUrl: string | null;
   apiKey: string | null;
-}
+};
 
 /** Key and address are always passed, or the SDKs would lend a workspace those in the server's environment. */
 export async function loadLanguageModel({

@@ -21,7 +21,7 @@ describe.each(['anthropic', 'openai', 'compatible'] as const)('with the %s SDK',
   test('a draft comes back with its token use, from a request with a schema and no tools', async () => {
     const { result, requests, onUsage } = await ask(() => email('Leeds', 'Hi Dana'));
     expect(result).toEqual({ subject: 'Leeds', body: 'Hi Dana' });
-    expect(onUsage.mock.calls).toEqual([[{ inputTokens: 700, outputTokens: 100 }]]);
+    expect(onUsage.mock.calls).toEqual([[800]]);
     expect(requests[0].tools).toBeUndefined();
     expect(JSON.stringify(requests[0])).toMatch(/"type":"json_schema"/);
     expect(JSON.stringify(requests[0])).toContain(note.excerpt);

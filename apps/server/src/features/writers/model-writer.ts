@@ -1,15 +1,14 @@
 import type { SiteReader } from '#features/research';
-import type { TokenUse } from './ask-model.ts';
 import type { DraftWriter } from './draft-writer.ts';
 import { knownFindings } from './known-findings.ts';
 import type { ModelConnection } from './language-model.ts';
 import { buildPrompt } from './prompt.ts';
 
-interface ModelWriterParts {
+type ModelWriterParts = {
   connection: ModelConnection;
   readSite: SiteReader;
-  onUsage: (usage: TokenUse) => void;
-}
+  onUsage: (tokens: number) => Promise<void>;
+};
 
 /** Research never passes through the model, so every excerpt is the page's own words. */
 export function createModelWriter({ connection, readSite, onUsage }: ModelWriterParts): DraftWriter {

@@ -1,4 +1,4 @@
-export interface SampleStory {
+export type SampleStory = {
   title: string;
   excerpt: string;
   label: string;
@@ -6,13 +6,13 @@ export interface SampleStory {
   /** A subject and an opening paragraph that say no more than the excerpt does. */
   subject: string;
   opening: string;
-}
+};
 
-export interface SampleCompany {
+export type SampleCompany = {
   name: string;
   domain: string;
   stories: SampleStory[];
-}
+};
 
 /** Invented companies. They sit under example.com, so none can be mistaken for a real one. */
 export const SAMPLE_COMPANIES: SampleCompany[] = [
