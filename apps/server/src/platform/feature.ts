@@ -17,6 +17,8 @@ export type Feature = {
   rows?: RowReaders;
   /** Adds routes that are not JSON calls. Body parsers added here stay within the feature. */
   http?(app: FastifyInstance, services: Services, routes: Routes): Promise<void> | void;
+  /** Told of every finished request. */
+  onResponse?(route: string, status: number, milliseconds: number): void;
   /** Starts workers, schedules and connections. */
   start?(services: Services): Promise<Stop | undefined>;
 };

@@ -6,9 +6,9 @@ import { draftRoutes } from './routes.ts';
 export { createDraft } from './create.ts';
 export { decideAll } from './decide.ts';
 export { unsubscribeUrl } from './envelope.ts';
-export { moveDraft } from './move.ts';
-export { recheckDrafts, recordNews, settleIfStale, stopContacting, stopWork } from './recheck.ts';
-export { draftSummaries, lockDraft, type StoredDraft, unsentDrafts } from './store.ts';
+export { emailOf, moveDraft } from './move.ts';
+export { moveBack, recheckDrafts, recordNews, settleIfStale, stopContacting, stopWork } from './recheck.ts';
+export { draftSummaries, getDraft, lockDraft, lockDrafts, type StoredDraft, unsentDrafts } from './store.ts';
 
 export function draftsFeature(): Feature {
   return { routes: { drafts: draftRoutes(createDecisionLine()) }, rows: { draft: readLiveDrafts } };

@@ -58,7 +58,7 @@ export async function applyEffects(
   if (kind === 'reply') {
     await updateSubagent(tx, subagent.id, { stage: 'replied' });
     await scheduleStep(tx, subagent.id, { step: 'answer' });
-  } else if (kind === 'auto_reply') {
+  } else if (kind === 'auto_reply' && backAt) {
     await postponeFollowUp(tx, subagent.id, backAt);
   } else if (kind === 'bounce' && subagent.nextStep === 'follow_up') {
     // There is no following up an email that never arrived.

@@ -1,5 +1,7 @@
 import type { Feature } from '#platform/feature.ts';
+import { doNotContact } from './routes.ts';
+import { serveUnsubscribe } from './unsubscribe-page.ts';
 
 export function optOutsFeature(): Feature {
-  return {};
+  return { routes: { doNotContact }, http: serveUnsubscribe };
 }

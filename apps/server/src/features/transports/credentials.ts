@@ -1,6 +1,7 @@
 import type { OAuthProvider } from '@approval/domain';
 import type { Services } from '#platform/services.ts';
 import { isLoopback } from '#platform/system-mail.ts';
+import { LoginRefused } from './login-refused.ts';
 import type { StoredMailbox } from './mail-transport.ts';
 
 export type OAuthGrant = {
@@ -21,9 +22,6 @@ export type Login = {
   pass: string;
   accessToken?: string;
 };
-
-/** The mailbox's sign-in no longer works, so trying again will not help. */
-export class LoginRefused extends Error {}
 
 const usualPorts: Record<string, number> = { 'smtp:': 587, 'smtps:': 465, 'imap:': 143, 'imaps:': 993 };
 const TOKEN_MARGIN_MS = 5 * 60_000;

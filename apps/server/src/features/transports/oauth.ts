@@ -2,7 +2,8 @@ import type { OAuthProvider } from '@approval/domain';
 import * as oauth from 'openid-client';
 import type { Services } from '#platform/services.ts';
 import { isLoopback } from '#platform/system-mail.ts';
-import { LoginRefused, type OAuthGrant } from './credentials.ts';
+import type { OAuthGrant } from './credentials.ts';
+import { LoginRefused } from './login-refused.ts';
 
 type Endpoint = { provider: OAuthProvider; tokenUrl: string };
 

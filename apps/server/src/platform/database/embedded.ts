@@ -11,8 +11,6 @@ import { createDb, type Database, parsers } from './db.ts';
 import { DurableFS } from './durable-fs.ts';
 import { startUpkeep } from './upkeep.ts';
 
-export class DataDirInUse extends Error {}
-
 /** Two processes on one folder silently lose rows. SQLite's lock is the system's, so it ends with the process. */
 function lockFolder(dataDir: string): DatabaseSync {
   const lock = new DatabaseSync(join(dataDir, 'lock'));
@@ -21,10 +19,9 @@ function lockFolder(dataDir: string): DatabaseSync {
     return lock;
   } catch (cause) {
     lock.close();
-    throw new DataDirInUse(
-      `Another server is using ${dataDir}. Stop it, or set DATA_DIR to another folder.`,
-      { cause },
-    );
+    throw new Error(`Another server is using ${dataDir}. Stop it, or set DATA_DIR to another folder.`, {
+      cause,
+    });
   }
 }
 

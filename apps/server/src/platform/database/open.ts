@@ -6,7 +6,7 @@ import { migrations } from './migrations/index.ts';
 
 const UNIQUE_VIOLATION = '23505';
 
-async function migrate({ db, runScript }: Database): Promise<void> {
+export async function migrate({ db, runScript }: Database, names = Object.keys(migrations)): Promise<void> {
   const lock = `select pg_advisory_xact_lock(hashtext('migrations'));`;
   await runScript(`${lock} create table if not exists migrations (name text primary key)`);
   const { rows } = await sql<{ name: string }>`select name from migrations`.execute(db);
@@ -15,7 +15,7 @@ async function migrate({ db, runScript }: Database): Promise<void> {
     throw new Error('This database was last used by a newer release. Upgrade to open it.');
   }
   for (const [name, script] of Object.entries(migrations)) {
-    if (done.has(name)) continue;
+    if (done.has(name) || !names.includes(name)) continue;
     // The insert comes first, so a process that lost the race for this migration fails on it and moves on.
     await runScript(`${lock} insert into migrations values ('${name}'); ${script}`).catch((error) => {
       if (error.code !== UNIQUE_VIOLATION || error.table !== 'migrations') throw error;
@@ -26,12 +26,13 @@ async function migrate({ db, runScript }: Database): Promise<void> {
 export async function openDatabase(
   { dataDir, databaseUrl }: Pick<Settings, 'dataDir' | 'databaseUrl'>,
   log: Log,
+  migrationNames?: string[],
 ): Promise<Database> {
   const database = databaseUrl
     ? (await import('./postgres.ts')).openPostgres(databaseUrl, log)
     : await (await import('./embedded.ts')).openEmbedded(dataDir, log);
   try {
-    await migrate(database);
+    await migrate(database, migrationNames);
     return database;
   } catch (error) {
     await database.close();

@@ -27,6 +27,13 @@ export async function createApp(
     return reply.status(refusal.status).send(errorBody(refusal));
   });
   await app.register(cookie);
+  for (const { onResponse } of features) {
+    if (!onResponse) continue;
+    app.addHook('onResponse', (request, reply, done) => {
+      onResponse(request.routeOptions.url ?? 'other', reply.statusCode, reply.elapsedTime);
+      done();
+    });
+  }
 
   app.get('/health', async () => {
     await sql`select 1`.execute(db);

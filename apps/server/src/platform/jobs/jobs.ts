@@ -33,7 +33,7 @@ export function defineQueue<Data = Record<never, never>>(
 }
 
 export async function startJobs({ jobsConnection }: Database, log: Log): Promise<Jobs> {
-  const boss = new PgBoss({ ...jobsConnection, useListenNotify: true, cronWorkerIntervalSeconds: 1 });
+  const boss = new PgBoss({ ...jobsConnection, useListenNotify: true });
   boss.on('error', (err) => log.error({ err }, 'The job queue failed'));
   await boss.start();
   for (const { name, options } of queues) await boss.createQueue(name, options);

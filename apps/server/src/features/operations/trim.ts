@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import type { Services } from '#platform/services.ts';
+
+/** A client that was away for longer refetches. pg-boss trims its own jobs. */
+const CHANGES_KEPT_MS = 6 * 3_600_000;
+const ATTEMPTS_KEPT_MS = 30 * 86_400_000;
+
+export async function trim({ db, clock }: Services): Promise<void> {
+  const now = clock();
+  const ago = (ms: number): Date => new Date(now.getTime() - ms);
+  // By position, so that what is left has no gaps.
+  await sql`
+    delete from changes using (
+      select workspace_id, max(position) as last from changes where at < ${ago(CHANGES_KEPT_MS)} group by 1) old
+    where changes.workspace_id = old.workspace_id and position <= old.last`.execute(db);
+  for (const table of ['sessions', 'invites', 'signInCodes'] as const) {
+    await db.deleteFrom(table).where('expiresAt', '<', now.toISOString()).execute();
+  }
+  await db.deleteFrom('rateLimits').where('resetsAt', '<', now.toISOString()).execute();
+  await db
+    .deleteFrom('sendAttempts')
+    .where('outcome', 'is not', null)
+    .where('leaseUntil', '<', ago(ATTEMPTS_KEPT_MS).toISOString())
+    .execute();
+}
