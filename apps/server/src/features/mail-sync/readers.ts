@@ -4,6 +4,7 @@ import { getMailbox, reportSync } from '#features/mailboxes';
 import { transportFor } from '#features/transports';
 import type { Stop } from '#platform/feature.ts';
 import { newId } from '#platform/ids.ts';
+import { repeat } from '#platform/jobs/repeat.ts';
 import type { Services } from '#platform/services.ts';
 
 const RENEW_MS = 10_000;
@@ -14,11 +15,8 @@ export async function startReaders(services: Services): Promise<Stop> {
   const { db, clock, log } = services;
   const holder = newId();
   const readers = new Map<string, { credentials: string; stop: Stop }>();
-  let turn = Promise.resolve();
-  let isStopped = false;
 
   async function renew(): Promise<void> {
-    if (isStopped) return;
     const now = clock();
     const { rows } = await sql<{ id: string; credentials: string }>`
       insert into imap_readers as old
@@ -45,18 +43,12 @@ export async function startReaders(services: Services): Promise<Stop> {
     }
   }
 
-  function renewInTurn(): void {
-    turn = turn.then(renew).catch((err) => log.warn({ err }, 'The mailbox readers could not be renewed'));
-  }
-
-  await services.listen('mailboxes', renewInTurn);
-  const timer = setInterval(renewInTurn, RENEW_MS);
-  renewInTurn();
+  const renewal = repeat(RENEW_MS, renew, log);
+  await services.listen('mailboxes', renewal.runNow);
+  renewal.runNow();
 
   return async () => {
-    isStopped = true;
-    clearInterval(timer);
-    await turn;
+    await renewal.stop();
     await Promise.all(readers.values().map(({ stop }) => stop()));
     await db.deleteFrom('imapReaders').where('holder', '=', holder).execute();
   };

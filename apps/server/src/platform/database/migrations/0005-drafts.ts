@@ -62,5 +62,5 @@ create table draft_events (
   at timestamptz not null
 );
 create index on draft_events (draft_id, at, id);
-create index on draft_events (workspace_id, at, id) where actor_id is not null;
+create index on draft_events (workspace_id, at, id);
 `;

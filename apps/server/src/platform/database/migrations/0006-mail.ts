@@ -42,6 +42,7 @@ create table messages (
   unique (workspace_id, message_id, mailbox_id)
 );
 create index on messages (mailbox_id, received_at) where kind = 'bounce';
+create index on messages (workspace_id, received_at) where kind in ('reply', 'bounce');
 create index on messages (thread_id, received_at, id);
 create index on messages (contact_id, received_at, id) where contact_id is not null;
 `;

@@ -11,5 +11,4 @@ export type NotificationTables = {
     drafts: boolean;
     replies: boolean;
   };
-  pushMarks: { workspaceId: string; position: number };
 };

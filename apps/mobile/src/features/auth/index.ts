@@ -1,0 +1,2 @@
+export { SignInScreen } from './sign-in-screen';
+export { SignOutButton } from './sign-out-button';

@@ -1,0 +1,3 @@
+export { CrmScreen } from './crm-screen';
+export { RecordForm } from './record-form';
+export { RecordScreen } from './record-screen';

@@ -1,0 +1,2 @@
+export { askPermission, usePermission } from './permission';
+export { usePush } from './use-push';

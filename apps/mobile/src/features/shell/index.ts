@@ -1,0 +1,3 @@
+export { ErrorBoundary, RootLayout } from './root-layout';
+export { TabsLayout } from './tabs-layout';
+export { WorkspaceLayout } from './workspace-layout';

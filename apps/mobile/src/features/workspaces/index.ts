@@ -1,0 +1,2 @@
+export { TabScreen } from './tab-screen';
+export { WorkspaceScreen } from './workspace-screen';

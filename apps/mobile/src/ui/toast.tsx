@@ -1,0 +1,117 @@
+import type { CallError } from '@approval/client';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  Easing,
+  FadeIn,
+  FadeOut,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { Toaster, toast } from 'sonner-native';
+import { Touch } from './buttons';
+import { Inline, Stack } from './layout';
+import { Text } from './text';
+import { RADIUS, useColors } from './theme';
+
+type Message = {
+  id?: string;
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress(): void };
+  /** Shows a bar that runs out. The caller then ends the toast, so that no timer but its own decides. */
+  countdownMs?: number;
+};
+
+const ABOVE_BOTTOM_BAR = 76;
+/** Every swipe keeps its own Undo, however fast they come. */
+const MAX_TOASTS = 30;
+
+function Countdown({ ms, color }: { ms: number; color: string }): ReactNode {
+  const left = useSharedValue(1);
+  useEffect(() => left.set(withTiming(0, { duration: ms, easing: Easing.linear })), [left, ms]);
+  const style = useAnimatedStyle(() => ({ transform: [{ scaleX: left.get() }] }));
+  return <Animated.View style={[{ height: 3, backgroundColor: color, transformOrigin: 'left' }, style]} />;
+}
+
+function Toast({ id, title, detail, action, countdownMs }: Message): ReactNode {
+  const colors = useColors(true);
+  function act(): void {
+    toast.dismiss(id);
+    action?.onPress();
+  }
+  return (
+    <View
+      role="alert"
+      style={{
+        marginHorizontal: 12,
+        borderRadius: RADIUS,
+        overflow: 'hidden',
+        backgroundColor: colors.background,
+      }}
+    >
+      <Inline style={{ minHeight: 44, paddingHorizontal: 16 }}>
+        <Stack grow gap={0} style={{ paddingVertical: 10 }}>
+          <Text style={{ color: colors.text }}>{title}</Text>
+          {detail && (
+            <Text size="detail" style={{ color: colors.muted }}>
+              {detail}
+            </Text>
+          )}
+        </Stack>
+        {action && (
+          <Touch onPress={act} style={{ alignItems: 'flex-end' }}>
+            <Text weight="600" style={{ color: colors.accent }}>
+              {action.label}
+            </Text>
+          </Touch>
+        )}
+      </Inline>
+      {countdownMs && <Countdown ms={countdownMs} color={colors.accent} />}
+    </View>
+  );
+}
+
+export function showToast({ id, ...message }: Message): void {
+  const key = id ?? message.title;
+  toast.custom(<Toast {...message} id={key} />, {
+    id: key,
+    duration: message.countdownMs ? Infinity : 8000,
+    dismissible: !message.countdownMs,
+  });
+}
+
+export function hideToast(id: string): void {
+  toast.dismiss(id);
+}
+
+/** Offers Retry where the same call may yet succeed. */
+export function showError(error: CallError, retry?: () => void): void {
+  showToast({
+    title: error.message,
+    detail: error.data?.detail,
+    action: retry && error.isTemporary ? { label: 'Retry', onPress: retry } : undefined,
+  });
+}
+
+export async function attempt<Result>(action: () => Promise<Result>): Promise<Result | undefined> {
+  try {
+    return await action();
+  } catch (error) {
+    showError(error as CallError, () => attempt(action));
+    return undefined;
+  }
+}
+
+export function ToastHost(): ReactNode {
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={ABOVE_BOTTOM_BAR}
+      gap={6}
+      visibleToasts={MAX_TOASTS}
+      animation={{ enter: FadeIn.duration(80), exit: FadeOut.duration(120) }}
+    />
+  );
+}
