@@ -14,6 +14,6 @@ await Promise.all([install(), installTestPrograms()]);
 await step('Linting', 'biome ci --error-on-warnings');
 await step('Checking types', projects.map((project) => `tsc -p ${project}`).join(' && '));
 await buildWebApps();
-await step('Rules, client and server', 'vitest run', { isLoud: true });
+await step('Rules, client and server', 'vitest run --project packages --project server', { isLoud: true });
 await step('Screens under the iOS and Android presets', 'npm test --workspace apps/mobile', { isLoud: true });
 await step('Both apps in Chromium', 'playwright test', { isLoud: true });
