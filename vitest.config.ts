@@ -6,7 +6,13 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'packages', include: ['packages/*/src/**/*.test.ts'] } },
-      { test: { name: 'server', include: ['apps/server/src/**/*.test.ts', 'tests/faults/**/*.test.ts'], ...slow } },
+      {
+        test: {
+          name: 'server',
+          include: ['apps/server/src/**/*.test.ts', 'tests/faults/**/*.test.ts'],
+          ...slow,
+        },
+      },
       // Several processes can share only a real PostgreSQL.
       { test: { name: 'processes', include: ['tests/processes/**/*.test.ts'], ...slow } },
     ],

@@ -23,7 +23,7 @@ export async function buildWebApps(): Promise<void> {
         'scripts/finish-web-build.ts',
         'packages/*/src/**',
         `apps/${app}/{src,public}/**`,
-        `apps/${app}/*.{json,html,ts}`,
+        `apps/${app}/*.{json,html,ts,js}`,
       ],
       `apps/${app}/dist/.built`,
     );

@@ -31,7 +31,11 @@ test('sign-in says when it is refused, unreachable, or leads to no workspace', a
   await expect(text(page, 'Ask your admin for an invite')).toBeVisible();
 });
 
-test('an ended session returns to sign-in, and the chosen workspace is remembered', async ({ page, server, team }) => {
+test('an ended session returns to sign-in, and the chosen workspace is remembered', async ({
+  page,
+  server,
+  team,
+}) => {
   await team.api.workspaces.create({ name: 'Second Team' });
   await signIn(page, team.admin);
   await button(page, /Second Team/).click();
@@ -142,7 +146,9 @@ test('11: the whole loop, from enrolment to a raw reply read in Mail', async ({ 
   await expect(tab(page, 'Outgoing')).toHaveText('Outgoing 1');
   await runSendJob(server.services);
   const head = `From: ${contact.email.toUpperCase()}\r\nSubject: Re: hello\r\nContent-Type: text/plain; charset=windows-1252\r\nContent-Transfer-Encoding: quoted-printable`;
-  await team.receive(`${head}\r\n\r\nWe=92d pay =80500.\r\n\r\nOn 5 Jan 2027, Sam wrote:\r\n> Our first words`);
+  await team.receive(
+    `${head}\r\n\r\nWe=92d pay =80500.\r\n\r\nOn 5 Jan 2027, Sam wrote:\r\n> Our first words`,
+  );
 
   await tab(page, 'Agents').click();
   await page.getByRole('radio', { name: 'Replied 1' }).click();
@@ -177,14 +183,18 @@ test('a long list scrolls under a finger and loads further pages', async ({ page
   const session = await page.context().newCDPSession(page);
   await expect(async () => {
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 200, y: 750 }] });
-    for (let y = 700; y > 200; y -= 50) await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 200, y }] });
+    for (let y = 700; y > 200; y -= 50)
+      await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 200, y }] });
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await expect(page.getByText('Idea no55')).toBeInViewport({ timeout: 200 });
   }).toPass({ timeout: 40_000, intervals: [0] });
   await expect(tab(page, 'Pending')).toHaveText('Pending 55');
 });
 
-test('a swipe on a draft with a stop flag opens it, and approving needs an acknowledgement', async ({ page, team }) => {
+test('a swipe on a draft with a stop flag opens it, and approving needs an acknowledgement', async ({
+  page,
+  team,
+}) => {
   const draft = await team.addDraft({ body: 'Hi Marcus,\n\nWorth a call?' });
   await signIn(page, team.member);
   await expect(row(page)).toContainText('1 to fix');
@@ -198,12 +208,26 @@ test('a swipe on a draft with a stop flag opens it, and approving needs an ackno
   await button(page, 'Approve').click();
   await button(page, 'Approve anyway').click();
   await statusOf(team, draft).toBe('queued');
-  expect((await team.api.drafts.history(draft)).items.at(-1)).toMatchObject({ actorName: 'Priya Nair', acknowledged: ['wrong_name'] });
+  expect((await team.api.drafts.history(draft)).items.at(-1)).toMatchObject({
+    actorName: 'Priya Nair',
+    acknowledged: ['wrong_name'],
+  });
 });
 
-test('evidence leads to its note, and recalling the note names who received it', async ({ page, server, team }) => {
-  const research = [{ sourceTitle: 'News', sourceLabel: 'Blog', excerpt: 'The firm opened a second depot last month.' }];
-  const about = async (name) => team.addDraft({ contactId: (await team.addContact({ name })).id, body: 'I saw you opened a second depot.', research });
+test('evidence leads to its note, and recalling the note names who received it', async ({
+  page,
+  server,
+  team,
+}) => {
+  const research = [
+    { sourceTitle: 'News', sourceLabel: 'Blog', excerpt: 'The firm opened a second depot last month.' },
+  ];
+  const about = async (name) =>
+    team.addDraft({
+      contactId: (await team.addContact({ name })).id,
+      body: 'I saw you opened a second depot.',
+      research,
+    });
   await team.approve(await about('Jon Berg'));
   await runSendJob(server.services);
   const queued = await team.approve(await about('Lena Fischer'));
@@ -218,7 +242,10 @@ test('evidence leads to its note, and recalling the note names who received it',
   await statusOf(team, queued).toBe('pending');
 });
 
-test('a rewrite comes back with only what changed, and its note can become a rule', async ({ page, team }) => {
+test('a rewrite comes back with only what changed, and its note can become a rule', async ({
+  page,
+  team,
+}) => {
   await team.api.agents.enroll({ agentId: team.agent.id, contactIds: [(await team.addContact()).id] });
   await signIn(page, team.admin);
   await row(page).click();
@@ -250,15 +277,33 @@ test('the keyboard works the queue, and approve-and-next opens the next draft', 
   await statusOf(team, second).toBe('queued');
 });
 
-test('an MCP client submits a draft, a person approves it, and the client reads the outcome', async ({ page, server, team }) => {
+test('an MCP client submits a draft, a person approves it, and the client reads the outcome', async ({
+  page,
+  server,
+  team,
+}) => {
   const { key } = await team.api.apiKeys.create({ workspaceId: team.workspaceId, name: 'Outside agent' });
   const client = new Client({ name: 'test', version: '1' });
-  await client.connect(new StreamableHTTPClientTransport(new URL('/api/v1/mcp', server.url), { requestInit: { headers: { authorization: `Bearer ${key}` } } }));
+  await client.connect(
+    new StreamableHTTPClientTransport(new URL('/api/v1/mcp', server.url), {
+      requestInit: { headers: { authorization: `Bearer ${key}` } },
+    }),
+  );
   const tool = async (name, input) => (await client.callTool({ name, arguments: input })).structuredContent;
   expect((await client.listTools()).tools.map(({ name }) => name)).not.toContain('drafts_decide');
-  const contact = await tool('records_create', { entity: 'contact', values: { name: 'Dana Whitfield', email: 'dana@example.org' } });
-  const { id } = await tool('drafts_submit', { agentId: team.agent.id, contactId: contact.id, subject: 'Hello', body: 'A call?' });
+  const contact = await tool('records_create', {
+    entity: 'contact',
+    values: { name: 'Dana Whitfield', email: 'dana@example.org' },
+  });
+  const { id } = await tool('drafts_submit', {
+    agentId: team.agent.id,
+    contactId: contact.id,
+    subject: 'Hello',
+    body: 'A call?',
+  });
   await signIn(page, team.member);
   await swipe(page, row(page), 'right');
-  await expect.poll(() => tool('drafts_get', { id })).toMatchObject({ status: 'queued', decidedByName: 'Priya Nair' });
+  await expect
+    .poll(() => tool('drafts_get', { id }))
+    .toMatchObject({ status: 'queued', decidedByName: 'Priya Nair' });
 });

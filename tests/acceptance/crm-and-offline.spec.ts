@@ -4,14 +4,21 @@ import { startTestServer } from '../../apps/server/src/testing/server.ts';
 import { addTeam } from '../../apps/server/src/testing/team.ts';
 import { button, expect, field, signIn, swipe, tab, test, text } from './harness.ts';
 
-const recordsOf = (team, entity) => expect.poll(async () => (await team.api.records.list({ workspaceId: team.workspaceId, entity })).items);
+const recordsOf = (team, entity) =>
+  expect.poll(async () => (await team.api.records.list({ workspaceId: team.workspaceId, entity })).items);
 
 test.describe('in German, in Auckland', () => {
   test.use({ locale: 'de-DE', timezoneId: 'Pacific/Auckland' });
 
   test('8: a required number blocks saving until it is filled, and 0 fills it', async ({ page, team }) => {
     const { workspaceId } = team;
-    await team.api.fields.create({ workspaceId, entity: 'deal', label: 'Seats', type: 'number', required: true });
+    await team.api.fields.create({
+      workspaceId,
+      entity: 'deal',
+      label: 'Seats',
+      type: 'number',
+      required: true,
+    });
     await team.api.fields.create({ workspaceId, entity: 'deal', label: 'Close', type: 'date' });
     await signIn(page, team.member);
     await tab(page, 'CRM').click();
@@ -25,12 +32,17 @@ test.describe('in German, in Auckland', () => {
     await field(page, 'Amount').fill('1.250,5');
     await page.getByLabel('Close', { exact: true }).fill('2027-04-04');
     await button(page, 'Save').click();
-    await recordsOf(team, 'deal').toMatchObject([{ amount: 1250.5, custom: { seats: 0, close: '2027-04-04' } }]);
+    await recordsOf(team, 'deal').toMatchObject([
+      { amount: 1250.5, custom: { seats: 0, close: '2027-04-04' } },
+    ]);
     await expect(text(page, /4\. Apr|04\.04\.2027/)).toBeVisible();
   });
 });
 
-test('a rep finds a contact, edits it, notes a call, hands it to an agent and stops that', async ({ page, team }) => {
+test('a rep finds a contact, edits it, notes a call, hands it to an agent and stops that', async ({
+  page,
+  team,
+}) => {
   await team.addContact({ name: 'Zoë Ström', phone: '+44 20 7946 0100' });
   await team.addContact();
   await signIn(page, team.member);
@@ -52,7 +64,8 @@ test('a rep finds a contact, edits it, notes a call, hands it to an agent and st
   await button(page, 'Add note').click();
   await button(page, 'Done').click();
   await tab(page, 'Activity').click();
-  for (const summary of ['Keen on a pilot', 'Completed: First call', 'Changed Job title']) await expect(text(page, summary)).toBeVisible();
+  for (const summary of ['Keen on a pilot', 'Completed: First call', 'Changed Job title'])
+    await expect(text(page, summary)).toBeVisible();
   await button(page, 'Hand to an agent').click();
   await button(page, 'Logistics outbound').click();
   await expect(text(page, 'Awaiting approval')).toBeVisible();
@@ -70,12 +83,21 @@ test('9: a reminder arrives 15 minutes early, unless the task is done', async ({
     await button(page, 'New task').click();
     await page.getByRole('radio', { name: 'Email' }).click();
     await field(page, 'Title').fill(title);
-    await page.getByLabel('Due').fill(await page.evaluate(() => new Date(Date.now() + 20.9 * 60_000).toLocaleString('sv').slice(0, 16).replace(' ', 'T')));
+    await page
+      .getByLabel('Due')
+      .fill(
+        await page.evaluate(() =>
+          new Date(Date.now() + 20.9 * 60_000).toLocaleString('sv').slice(0, 16).replace(' ', 'T'),
+        ),
+      );
     await button(page, 'Save').click();
   }
   await page.getByRole('checkbox', { name: 'Finished' }).click();
   await expect(page.getByRole('heading', { name: 'Done' })).toBeVisible();
-  const shown = () => page.evaluate(async () => (await (await navigator.serviceWorker.ready).getNotifications()).map(({ title }) => title));
+  const shown = () =>
+    page.evaluate(async () =>
+      (await (await navigator.serviceWorker.ready).getNotifications()).map(({ title }) => title),
+    );
   await page.clock.fastForward('04:00');
   expect(await shown()).toEqual([]);
   await page.clock.fastForward('02:00');
@@ -89,7 +111,11 @@ test('Settings says when notifications are denied', async ({ page, team }) => {
   await expect(text(page, 'Reminders are off in system settings')).toBeVisible();
 });
 
-test('10: offline, drafts can be read but not decided, and a task syncs later, even across a cold start', async ({ page, context, team }) => {
+test('10: offline, drafts can be read but not decided, and a task syncs later, even across a cold start', async ({
+  page,
+  context,
+  team,
+}) => {
   const draft = await team.addDraft();
   await signIn(page, team.member);
   await page.evaluate(() => navigator.serviceWorker.ready);
@@ -112,7 +138,9 @@ test('10: offline, drafts can be read but not decided, and a task syncs later, e
 
   await context.setOffline(false);
   await expect(page.getByText('Not synced')).toBeHidden();
-  expect((await team.api.tasks.list({ workspaceId: team.workspaceId })).items).toMatchObject([{ title: 'Call from the train' }]);
+  expect((await team.api.tasks.list({ workspaceId: team.workspaceId })).items).toMatchObject([
+    { title: 'Call from the train' },
+  ]);
   expect((await team.api.drafts.get(draft)).status).toBe('pending');
 });
 
@@ -123,7 +151,9 @@ test('Sentry gets the user id and no email text, and is silent when unreachable'
     response.writeHead(200, { 'access-control-allow-origin': '*' }).end('{}');
   }).listen(0, '127.0.0.1');
   await once(sentry, 'listening');
-  const server = await startTestServer({ env: { SENTRY_DSN: `http://key@127.0.0.1:${sentry.address().port}/1` } });
+  const server = await startTestServer({
+    env: { SENTRY_DSN: `http://key@127.0.0.1:${sentry.address().port}/1` },
+  });
   const team = await addTeam(server);
   await team.addDraft({ subject: 'Secret subject', body: 'Secret body' });
   await signIn(page, team.member, server.url);
@@ -131,9 +161,9 @@ test('Sentry gets the user id and no email text, and is silent when unreachable'
   page.removeAllListeners('pageerror');
   const fail = () =>
     page.evaluate(() => {
-      console.log(document.body.innerText);
+      console.log(document.body.textContent);
       setTimeout(() => {
-        throw new Error(`${Math.random()} ${document.body.innerText}`);
+        throw new Error(`${Math.random()} ${document.body.textContent}`);
       });
     });
   await expect.poll(() => fail().then(() => received.join())).toContain(team.member.id);

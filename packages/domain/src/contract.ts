@@ -10,7 +10,6 @@ import { auditContract } from './audit/index.ts';
 import { authContract } from './auth/index.ts';
 import { fieldsContract, recordsContract } from './crm/index.ts';
 import { draftsContract } from './drafts/index.ts';
-import { importsContract } from './imports/index.ts';
 import { apiKeysContract, webhooksContract } from './integrations/index.ts';
 import { inboundContract, mailContract } from './mail/index.ts';
 import { mailboxesContract, sendingContract } from './mailboxes/index.ts';
@@ -44,7 +43,6 @@ export const contract = populateContractRouterPaths({
   records: recordsContract,
   fields: fieldsContract,
   tasks: tasksContract,
-  imports: importsContract,
   reports: reportsContract,
   notifications: notificationsContract,
   apiKeys: apiKeysContract,

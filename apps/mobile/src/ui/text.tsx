@@ -26,6 +26,7 @@ export function Text({ size = 'row', color = 'text', weight, level, style, ...pr
     fontWeight: weight,
     color: useColors()[color],
     flexShrink: 1,
+    maxWidth: '100%' as const,
   };
   return (
     <NativeText {...(level && { role: 'heading', 'aria-level': level })} style={[type, style]} {...props} />

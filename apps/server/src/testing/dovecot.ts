@@ -20,7 +20,9 @@ export async function startDovecot() {
   const { uid, gid, username } = userInfo();
   const group = execFileSync('id', ['-gn'], { encoding: 'utf8' }).trim();
   const asUser = `default_login_user = ${username}\ndefault_internal_user = ${username}\ndefault_internal_group = ${group}`;
-  const folders = ['Sent', 'Junk', 'Archive'].map((name) => `mailbox ${name} {\nauto = create\nspecial_use = \\${name}\n}`);
+  const folders = ['Sent', 'Junk', 'Archive'].map(
+    (name) => `mailbox ${name} {\nauto = create\nspecial_use = \\${name}\n}`,
+  );
   writeFileSync(
     join(folder, 'conf'),
     `${uid === 0 ? '' : asUser}
@@ -39,21 +41,32 @@ service imap-login {\nchroot =\ninet_listener imap {\nport = ${port}\n}\n}
 namespace inbox {\ninbox = yes\n${folders.join('\n')}\n}
 `,
   );
-  const server = spawn('dovecot', ['-F', '-c', join(folder, 'conf')], { stdio: 'inherit', env: { PATH: `${process.env.PATH}:/usr/sbin` } });
+  const server = spawn('dovecot', ['-F', '-c', join(folder, 'conf')], {
+    stdio: 'inherit',
+    env: { PATH: `${process.env.PATH}:/usr/sbin` },
+  });
 
   /** Acts in a mailbox as its owner's own mail program would. */
   async function as(user: string, act: (client: ImapFlow) => Promise<unknown>) {
-    const client = new ImapFlow({ host: '127.0.0.1', port, secure: false, auth: { user, pass: 'hunter2' }, logger: false });
+    const client = new ImapFlow({
+      host: '127.0.0.1',
+      port,
+      secure: false,
+      auth: { user, pass: 'hunter2' },
+      logger: false,
+    });
     client.on('error', () => {});
     await client.connect();
     return act(client).finally(() => client.logout());
   }
-  for (let tries = 0; tries < 100 && !(await as('probe', async () => true).catch(() => false)); tries++) await sleep(100);
+  for (let tries = 0; tries < 100 && !(await as('probe', async () => true).catch(() => false)); tries++)
+    await sleep(100);
 
   return {
     as,
     url: (user: string, password = 'hunter2') => `imap://${user}:${password}@127.0.0.1:${port}`,
-    deliver: (user: string, path: string, raw: string) => as(user, (client) => client.append(path, raw.replace(/\r?\n/g, '\r\n'))),
+    deliver: (user: string, path: string, raw: string) =>
+      as(user, (client) => client.append(path, raw.replace(/\r?\n/g, '\r\n'))),
     async close() {
       if (server.kill()) await once(server, 'exit');
       rmSync(folder, { recursive: true, force: true, maxRetries: 5 });

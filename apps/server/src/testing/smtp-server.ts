@@ -13,7 +13,9 @@ export async function startSmtpServer() {
   const control = { behave: (_step: SmtpStep, _detail: string): unknown => undefined };
   async function answer(step: SmtpStep, detail: string) {
     const reply = await control.behave(step, detail);
-    return typeof reply === 'string' ? Object.assign(new Error(reply.slice(4)), { responseCode: Number(reply.slice(0, 3)) }) : null;
+    return typeof reply === 'string'
+      ? Object.assign(new Error(reply.slice(4)), { responseCode: Number(reply.slice(0, 3)) })
+      : null;
   }
   const server = new SMTPServer({
     authOptional: true,
@@ -21,7 +23,8 @@ export async function startSmtpServer() {
     authMethods: ['PLAIN', 'XOAUTH2'],
     disableReverseLookup: true,
     closeTimeout: 10,
-    onAuth: async ({ username, password, accessToken }, _, done) => done(await answer('auth', accessToken ?? password), { user: username }),
+    onAuth: async ({ username, password, accessToken }, _, done) =>
+      done(await answer('auth', accessToken ?? password), { user: username }),
     onRcptTo: async ({ address }, _, done) => done(await answer('rcpt', address)),
     async onData(stream, _, done) {
       const raw = Buffer.concat(await stream.toArray());
@@ -35,5 +38,10 @@ export async function startSmtpServer() {
   server.on('error', () => {});
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.server.address();
-  return Object.assign(control, { inbox, port, url: `smtp://sam:hunter2@127.0.0.1:${port}`, close: () => new Promise((done) => server.close(done)) });
+  return Object.assign(control, {
+    inbox,
+    port,
+    url: `smtp://sam:hunter2@127.0.0.1:${port}`,
+    close: () => new Promise((done) => server.close(done)),
+  });
 }

@@ -11,7 +11,7 @@ const ordinary = wordSet(`
   christmas easter thanksgiving new year happy re fwd ps p s ok am pm gmt utc cet est et pst pt ct bst eod asap fyi mr mrs ms dr
   ceo coo cfo cto cro cmo cio vp svp head director chief officer manager lead president founder sales marketing operations
   ops finance revenue revops engineering product customer success support hr it ai ml api crm erp saas roi kpi sla sdr ae
-  faq pdf csv seo sms gps eta gtm arr icp smb qa ui ux pr q h b c d fy linkedin zoom teams google meet slack excel calendly
+  faq pdf csv seo sms gps eta gtm arr icp smb qa ui ux pr q h b fy linkedin zoom teams google meet slack excel calendly
   english series the and of`);
 
 const CAPITALISED = /[A-ZÀ-ÖØ-Þ][A-Za-zÀ-ɏ]*(?: (?:& )?[A-ZÀ-ÖØ-Þ][A-Za-zÀ-ɏ]*){0,5}/g;

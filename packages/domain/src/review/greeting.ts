@@ -1,7 +1,7 @@
 import { foldName } from '../crm/index.ts';
 import { flag, quote, spanOf, wordSet } from './finding.ts';
 import type { Flag } from './flag.ts';
-import { isFormOf } from './nicknames.ts';
+import { isFormOf, isGivenName } from './nicknames.ts';
 
 export type Addressee = { contactName: string; companyName: string | null };
 
@@ -9,13 +9,15 @@ const OPENING_CHARACTERS = 400;
 
 const GREETING =
   /^[*_ ]{0,4}(?:(?:hi|hello|hey|hiya|dear|greetings|(?:good )?(?:morning|afternoon|evening)|thanks|thank you|hallo|liebe[r]?|sehr geehrte[r]?|guten (?:tag|morgen)|bonjour|salut|ch[eè]re?|hola|estimad[oa]|buenos d[ií]as|ciao|ol[aá])(?: again| there)?(?:,? +))([^\n,!:;?—–]{1,80})/im;
+const LOWER_CASE = /^(?:hi|hello|hey|dear) ([a-z]{2,20})(?=[,!]? *\n)/;
+const NAME_FIRST = /^([A-Z][a-z]{1,20})(?=, | [—–-] )/;
 const BARE_NAME = /^([A-ZÀ-Þ][a-zß-ÿ]{1,20})(?:,| [—–-])(?: *\n)/;
 
 const titles = wordSet(
   'mr mrs ms miss mx dr doctor prof professor sir madam dame herr frau m mme madame monsieur sr sra senor senora don dona san jr',
 );
 const nobody = wordSet(`
-  there all team everyone everybody folks friend friends colleague colleagues both again hi hello hey greetings thanks
+  there all guys you mate gang people team everyone everybody folks friend friends colleague colleagues both again hi hello hey greetings thanks
   sirs hiring manager customer partner owner founder sales i we morning afternoon evening damen herren zusammen equipo
   hallo bonjour hola ciao sure yes great perfect understood absolutely apologies sorry congratulations congrats`);
 
@@ -28,6 +30,11 @@ function wordsOf(text: string): string[] {
 /** Where the greeting's names stand, so that they are not taken for claims too. */
 export function findGreeting(body: string): { start: number; names: string } | null {
   const opening = body.slice(0, OPENING_CHARACTERS);
+  const casual = LOWER_CASE.exec(opening)?.[1];
+  if (casual) return { start: opening.indexOf(' ') + 1, names: casual };
+  // Any word can open a sentence before a comma, so only a name that we know counts.
+  const first = NAME_FIRST.exec(opening)?.[1];
+  if (first && isGivenName(first.toLowerCase())) return { start: 0, names: first };
   const match = BARE_NAME.exec(opening) ?? GREETING.exec(opening);
   if (!match?.[1]) return null;
   // A name is capitalised; the sentence may run on after it.

@@ -18,7 +18,7 @@ const LEFTOVERS = [
     `\\b(?:(?:like|want) me to|feel free to|i can(?: also)?) (?:adjust|tweak|revise|rewrite|shorten|customi[sz]e|personali[sz]e|modify|edit|change|make) (?:the (?:tone|length|wording)|this ${WRITING}|(?:it|this) (?:shorter|longer|more (?:formal|casual|concise)|as needed))`,
     'i',
   ),
-  /\blet me know if you(?:['’]d| would)? (?:like|want|need) (?:a (?:shorter|longer|different|more \w{1,15}) (?:version|tone)|any (?:tweaks|edits|revisions) to this)/i,
+  /\b(?:let me know if you(?:['’]d| would)?|would you|do you) (?:like|want|need) (?:a (?:shorter|longer|different|more \w{1,15}) (?:version|tone)|any (?:tweaks|edits|revisions) to this)/i,
   new RegExp(
     `\\bthis ${WRITING} (?:is (?:designed|tailored|written|personali[sz]ed)|keeps (?:it|the)|uses a|highlights|references)\\b`,
     'i',

@@ -14,7 +14,7 @@ harold henry harry hal hank | ignacio nacho | isabel isabella isabelle izzy bell
 james jim jimmy jamie | jennifer jen jenny | jeremy jeremiah jerry | jessica jess jessie | john jack johnny jon
 johannes johann hans | jonathan jon jonny | jose pepe | joseph joe joey sepp | josephine josie | judith judy
 kenneth ken kenny | lawrence laurence larry laurie | leonard leo len lenny | louis louise lou louie | madeleine madeline madison maddie
-margaret maggie meg peggy marge greta molly | maria mary masha molly polly | martin marty | matthew matt matty
+margaret maggie meg peggy marge greta molly | maria mary masha molly polly | marcus mark marc | martin marty | matthew matt matty
 michael mike mick mickey mikey | mikhail misha | mohammed muhammad mohamed mo | nathan nathaniel nate nat
 nicholas nicolas nikolaus nicole nick nicky nico nikki klaus | oliver ollie | olivia liv | patricia pat patty trish tricia
 patrick pat paddy | penelope penny | peter pete | philip phillip phil pip | rebecca becky becca | richard dick rick ricky rich richie
@@ -24,6 +24,10 @@ thomas tomas tom tommy | timothy tim timmy | victoria vicky vicki tori | vincent
 vladimir vova | walter walt wally | william bill billy will willy liam | zachary zach zack zak`
   .split(/[|\n]/)
   .map((family) => family.trim().split(' '));
+
+export function isGivenName(word: string): boolean {
+  return families.some((family) => family.includes(word));
+}
 
 /** Takes folded names. */
 export function isFormOf(called: string, name: string): boolean {

@@ -30,7 +30,7 @@ const BRACKETED =
 
 /** What is left where a value was missing. */
 const GAP =
-  /^(?:hi|hello|hey|dear|hallo|hola) {1,3}[,!]|^dear[,!]|\b(?:at|for|with|about|from|to) {1,3}[,.](?=\s|$)|[^\s_] _{3,40}(?![\w])|\b(?:hi|hello|hey|dear|at|for|with|from|about|to|of|saw) (?:undefined|null)(?=[,.!?'’]|\s*$| (?:is|has|was|and|just|recently)\b)|\b(?:hi|hello|hey|dear) (?:none|n\/a|name|first name)[,!]/gim;
+  /^(?:hi|hello|hey|dear|hallo|hola) {1,3}[,!]|^dear[,!]|\b(?:at|for|with|about|from|to) {1,3}[,.?!](?=\s|$)|[^\s_] _{3,40}(?![\w])|\b(?:hi|hello|hey|dear|at|for|with|from|about|to|of|saw) (?:undefined|null)(?=[,.!?'’]|\s*$| (?:is|has|was|and|just|recently)\b)|\b(?:hi|hello|hey|dear) (?:none|n\/a|name|first name)[,!]/gim;
 
 export function findPlaceholders(field: Span['field'], written: string): Flag[] {
   const text = withoutLinks(written);

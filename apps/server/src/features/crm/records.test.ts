@@ -7,9 +7,15 @@ const server = await useServer();
 test('search ignores case and accents, takes % and _ as they are, and pages by key', async () => {
   const { api, workspaceId, addContact } = await addTeam(server);
   for (const name of ['Zoë Weiß', 'zoe_b', '100% Zoe', 'Åsa']) await addContact({ name });
-  const find = async (search, paging) => api.records.list({ workspaceId, entity: 'contact', search, ...paging });
+  const find = async (search, paging) =>
+    api.records.list({ workspaceId, entity: 'contact', search, ...paging });
   const names = async (...query) => (await find(...query)).items.map(({ name }) => name);
-  expect([await names('WEISS'), await names('%'), await names('_'), await names('\\')]).toEqual([['Zoë Weiß'], ['100% Zoe'], ['zoe_b'], []]);
+  expect([await names('WEISS'), await names('%'), await names('_'), await names('\\')]).toEqual([
+    ['Zoë Weiß'],
+    ['100% Zoe'],
+    ['zoe_b'],
+    [],
+  ]);
   const { nextCursor } = await find('zoe', { limit: 2 });
   expect(await names('zoe', { cursor: nextCursor })).toEqual(['zoe_b']);
   await expect(find('', { cursor: 'nonsense' })).rejects.toMatchObject({ status: 400 });
@@ -19,7 +25,13 @@ test('the later edit of each field wins, none is from the future, and a delete w
   const { api, member, addContact } = await addTeam(server);
   const { entity, id } = await addContact();
   server.clock.advance(60_000);
-  const edit = (values, secondsAgo) => api.records.update({ entity, id, values, editedAt: new Date(server.clock.now() - secondsAgo * 1000).toISOString() });
+  const edit = (values, secondsAgo) =>
+    api.records.update({
+      entity,
+      id,
+      values,
+      editedAt: new Date(server.clock.now() - secondsAgo * 1000).toISOString(),
+    });
   await edit({ title: 'Newer' }, 10);
   expect(await edit({ title: 'Older', phone: '1' }, 20)).toMatchObject({ title: 'Newer', phone: '1' });
   await edit({ title: 'From the future' }, -9999);
@@ -32,7 +44,8 @@ test('the later edit of each field wins, none is from the future, and a delete w
 
 test("changing or removing a field's definition destroys no value", async () => {
   const { api, workspaceId, addContact } = await addTeam(server);
-  const define = () => api.fields.create({ workspaceId, entity: 'contact', label: 'Tier', type: 'select', options: ['Gold'] });
+  const define = () =>
+    api.fields.create({ workspaceId, entity: 'contact', label: 'Tier', type: 'select', options: ['Gold'] });
   const field = await define();
   const { entity, id } = await addContact({ custom: { tier: 'Gold' } });
   await expect(addContact({ custom: { tier: 'Tin' } })).rejects.toThrow('Choose one of the options');
@@ -52,7 +65,8 @@ test('erasing a person leaves only their address, on the do-not-contact list', a
   const { db } = server.services;
   const traces = [];
   for (const { name, schema } of await db.introspection.getTables()) {
-    if (schema === 'public' && /vex/i.test(JSON.stringify(await db.selectFrom(name).selectAll().execute()))) traces.push(name);
+    if (schema === 'public' && /vex/i.test(JSON.stringify(await db.selectFrom(name).selectAll().execute())))
+      traces.push(name);
   }
   expect(traces).toEqual(['do_not_contact']);
   expect(await api.workspaces.counts({ workspaceId })).toMatchObject({ pending: 0, outgoing: 0, unread: 0 });

@@ -9,11 +9,20 @@ test('20 racing decisions give one winner', async () => {
   const { api, member, addDraft } = await addTeam(server);
   const { id, version } = await addDraft();
   const results = await Promise.allSettled(
-    Array.from({ length: 20 }, (_, n) => (n % 2 ? api : member.api).drafts.decide({ id, version, action: 'approve', edits: { subject: `Take ${n}`, body: 'Hello' } })),
+    Array.from({ length: 20 }, (_, n) =>
+      (n % 2 ? api : member.api).drafts.decide({
+        id,
+        version,
+        action: 'approve',
+        edits: { subject: `Take ${n}`, body: 'Hello' },
+      }),
+    ),
   );
   const winners = results.filter(({ status }) => status === 'fulfilled');
   expect(winners).toHaveLength(1);
-  expect(results.filter(({ reason }) => reason?.code === 'ALREADY_HANDLED' && reason.status === 409)).toHaveLength(19);
+  expect(
+    results.filter(({ reason }) => reason?.code === 'ALREADY_HANDLED' && reason.status === 409),
+  ).toHaveLength(19);
   expect((await api.drafts.get({ id })).subject).toBe(winners[0].value.subject);
 });
 
@@ -22,16 +31,25 @@ test('repeating a decision after a lost response succeeds, and any other is refu
   const draft = await addDraft();
   expect(await approve(draft)).toEqual(await approve(draft));
   const { id, version } = draft;
-  await expect(api.drafts.decide({ id, version, action: 'reject' })).rejects.toThrow('Already handled by a teammate');
-  await expect(member.api.drafts.decide({ id, version, action: 'approve' })).rejects.toMatchObject({ data: { detail: 'Approved by Sam Reed' } });
+  await expect(api.drafts.decide({ id, version, action: 'reject' })).rejects.toThrow(
+    'Already handled by a teammate',
+  );
+  await expect(member.api.drafts.decide({ id, version, action: 'approve' })).rejects.toMatchObject({
+    data: { detail: 'Approved by Sam Reed' },
+  });
 });
 
 test("an edit keeps the agent's original, and the audit log has the exact text", async () => {
   const { api, workspaceId, addDraft } = await addTeam(server);
   const { id, version } = await addDraft();
   await api.drafts.decide({ id, version, action: 'approve', edits: { subject: 'Mine', body: 'My words' } });
-  expect((await api.drafts.history({ id })).items.map(({ email }) => email.subject)).toEqual(['Quick idea', 'Mine']);
-  expect((await api.audit.list({ workspaceId, kind: 'decision' })).items).toMatchObject([{ actorName: 'Sam Reed', email: { body: 'My words' } }]);
+  expect((await api.drafts.history({ id })).items.map(({ email }) => email.subject)).toEqual([
+    'Quick idea',
+    'Mine',
+  ]);
+  expect((await api.audit.list({ workspaceId, kind: 'decision' })).items).toMatchObject([
+    { actorName: 'Sam Reed', email: { body: 'My words' } },
+  ]);
 });
 
 test('a stop flag needs its acknowledgement', async () => {
@@ -39,18 +57,66 @@ test('a stop flag needs its acknowledgement', async () => {
   const draft = await addDraft({ body: 'Hi {{first_name}},' });
   await expect(approve(draft)).rejects.toMatchObject({ status: 409, data: { codes: ['placeholder'] } });
   const { id, version } = draft;
-  expect(await api.drafts.decide({ id, version, action: 'approve', acknowledged: ['placeholder'] })).toMatchObject({ status: 'queued' });
+  expect(
+    await api.drafts.decide({ id, version, action: 'approve', acknowledged: ['placeholder'] }),
+  ).toMatchObject({ status: 'queued' });
 });
 
 test.each([
-  ['a reply', 'pending', 'replied', (team, { toEmail }) => team.receive({ from: toEmail.toUpperCase(), subject: 'Hi', text: 'Tell me more' })],
-  ['an opt-out', 'rejected', 'opted out', (team, { toEmail }) => team.receive({ from: toEmail, subject: 'Hi', text: 'Please remove me' })],
-  ['a dead address', 'rejected', 'does not exist', (team, { toEmail }) => team.receive({ from: 'mailer-daemon@example.org', subject: 'Undeliverable', text: `${toEmail}: 550 5.1.1 No such user here` })],
-  ['a blocked domain', 'rejected', 'do-not-contact', ({ api, workspaceId }) => api.doNotContact.add({ workspaceId, values: ['@Example.org'] })],
-  ['a deleted contact', 'rejected', 'deleted', ({ api }, { contactId }) => api.records.delete({ entity: 'contact', id: contactId })],
-  ['a new address', 'pending', 'address changed', ({ api }, { contactId }) => api.records.update({ entity: 'contact', id: contactId, values: { email: 'new@example.org' } })],
-  ['a new signature', 'pending', 'signature', ({ api, mailbox }) => api.mailboxes.update({ id: mailbox.id, signature: 'Sam' })],
-  ['a new postal address', 'pending', 'footer', ({ api, workspaceId }) => api.workspaces.update({ workspaceId, postalAddress: '1 High St' })],
+  [
+    'a reply',
+    'pending',
+    'replied',
+    (team, { toEmail }) => team.receive({ from: toEmail.toUpperCase(), subject: 'Hi', text: 'Tell me more' }),
+  ],
+  [
+    'an opt-out',
+    'rejected',
+    'opted out',
+    (team, { toEmail }) => team.receive({ from: toEmail, subject: 'Hi', text: 'Please remove me' }),
+  ],
+  [
+    'a dead address',
+    'rejected',
+    'does not exist',
+    (team, { toEmail }) =>
+      team.receive({
+        from: 'mailer-daemon@example.org',
+        subject: 'Undeliverable',
+        text: `${toEmail}: 550 5.1.1 No such user here`,
+      }),
+  ],
+  [
+    'a blocked domain',
+    'rejected',
+    'do-not-contact',
+    ({ api, workspaceId }) => api.doNotContact.add({ workspaceId, values: ['@Example.org'] }),
+  ],
+  [
+    'a deleted contact',
+    'rejected',
+    'deleted',
+    ({ api }, { contactId }) => api.records.delete({ entity: 'contact', id: contactId }),
+  ],
+  [
+    'a new address',
+    'pending',
+    'address changed',
+    ({ api }, { contactId }) =>
+      api.records.update({ entity: 'contact', id: contactId, values: { email: 'new@example.org' } }),
+  ],
+  [
+    'a new signature',
+    'pending',
+    'signature',
+    ({ api, mailbox }) => api.mailboxes.update({ id: mailbox.id, signature: 'Sam' }),
+  ],
+  [
+    'a new postal address',
+    'pending',
+    'footer',
+    ({ api, workspaceId }) => api.workspaces.update({ workspaceId, postalAddress: '1 High St' }),
+  ],
   ['a week gone by', 'pending', '7 days', () => server.clock.advance(7 * 86_400_000 + 1000)],
 ])('%s after approval stops the email', async (_, status, reason, happen) => {
   const team = await addTeam(server);
@@ -77,7 +143,11 @@ test('a submission is refused for a paused agent or a prospect that is taken, an
 
 test('an open deal and old research are flagged', async () => {
   const { api, workspaceId, addContact, addDraft } = await addTeam(server);
-  const { id: companyId } = await api.records.create({ workspaceId, entity: 'company', values: { name: 'Northwind' } });
+  const { id: companyId } = await api.records.create({
+    workspaceId,
+    entity: 'company',
+    values: { name: 'Northwind' },
+  });
   await api.records.create({ workspaceId, entity: 'deal', values: { name: 'Pilot', companyId } });
   const research = [{ sourceTitle: 'a', excerpt: 'b', sourceLabel: 'c', gatheredAt: '2020-01-01T00:00:00Z' }];
   const { flags } = await addDraft({ contactId: (await addContact({ companyId })).id, research });

@@ -1,5 +1,6 @@
 import type { Feature } from '#platform/feature.ts';
+import { serveCsv } from './routes.ts';
 
 export function importsFeature(): Feature {
-  return {};
+  return { http: serveCsv };
 }

@@ -10,7 +10,8 @@ import { startReaders } from './readers.ts';
 const [server, smtp, dovecot] = await Promise.all([useServer(), startSmtpServer(), startDovecot()]);
 afterAll(() => Promise.all([smtp.close(), dovecot.close()]));
 
-const mail = (from, body, to = 'sam@example.com') => `From: ${from}\nTo: ${to}\nSubject: Hello\nMessage-ID: <${newId()}@example.org>\n\n${body}`;
+const mail = (from, body, to = 'sam@example.com') =>
+  `From: ${from}\nTo: ${to}\nSubject: Hello\nMessage-ID: <${newId()}@example.org>\n\n${body}`;
 
 function nextMinute() {
   server.clock.advance(60_000);
@@ -21,16 +22,25 @@ function nextMinute() {
 async function connect(before = async (_user) => {}) {
   const user = newId();
   await before(user);
-  const team = await addTeam(server, { sendRatePerHour: 60 }, { smtpUrl: smtp.url, imapUrl: dovecot.url(user) });
-  const sent = await team.approve(await team.addDraft({ contactId: (await team.addContact({ email: 'dana@example.org' })).id }));
+  const team = await addTeam(
+    server,
+    { sendRatePerHour: 60 },
+    { smtpUrl: smtp.url, imapUrl: dovecot.url(user) },
+  );
+  const sent = await team.approve(
+    await team.addDraft({ contactId: (await team.addContact({ email: 'dana@example.org' })).id }),
+  );
   await nextMinute();
   const snippets = async () => (await team.api.mail.listThreads(team)).items.map(({ snippet }) => snippet);
-  const countIn = (path) => dovecot.as(user, async (client) => (await client.status(path, { messages: true })).messages);
+  const countIn = (path) =>
+    dovecot.as(user, async (client) => (await client.status(path, { messages: true })).messages);
   return { ...team, user, sent, snippets, countIn };
 }
 
 test('a reply arrives by IDLE and stays unseen; older and private mail is not kept', async () => {
-  const team = await connect((user) => dovecot.deliver(user, 'INBOX', mail('dana@example.org', 'From before')));
+  const team = await connect((user) =>
+    dovecot.deliver(user, 'INBOX', mail('dana@example.org', 'From before')),
+  );
   const stops = [await startReaders(server.services), await startReaders(server.services)];
   await dovecot.deliver(team.user, 'INBOX', mail('friend@example.net', 'Dinner?'));
   await dovecot.deliver(team.user, 'INBOX', mail('dana@example.org', 'Yes please'));
@@ -40,7 +50,9 @@ test('a reply arrives by IDLE and stays unseen; older and private mail is not ke
   for (const stop of stops) await stop();
   const [thread] = (await team.api.mail.listThreads(team)).items;
   expect((await team.api.mail.listMessages({ threadId: thread.id })).items).toHaveLength(3);
-  expect(await dovecot.as(team.user, (client) => client.status('INBOX', { unseen: true }))).toMatchObject({ unseen: 4 });
+  expect(await dovecot.as(team.user, (client) => client.status('INBOX', { unseen: true }))).toMatchObject({
+    unseen: 4,
+  });
 });
 
 test.each([
@@ -70,8 +82,15 @@ test('a folder that is renumbered is still read', async () => {
 
 test.each([true, false])('Sent ends up with one copy when the provider files its own: %s', async (files) => {
   const team = await connect();
-  if (files) await dovecot.deliver(team.user, 'Sent', smtp.inbox.at(-1).raw.replace(/^Message-ID:.*/im, 'Message-ID: <theirs@example.com>'));
-  const next = await team.approve(await team.addDraft({ contactId: team.sent.contactId, subject: 'Re: Quick idea' }));
+  if (files)
+    await dovecot.deliver(
+      team.user,
+      'Sent',
+      smtp.inbox.at(-1).raw.replace(/^Message-ID:.*/im, 'Message-ID: <theirs@example.com>'),
+    );
+  const next = await team.approve(
+    await team.addDraft({ contactId: team.sent.contactId, subject: 'Re: Quick idea' }),
+  );
   for (let minute = 0; minute < 3; minute++) await nextMinute();
   expect(await team.countIn('Sent')).toBe(2);
   expect((await team.api.drafts.get(next)).status).toBe('sent');
@@ -82,10 +101,17 @@ test('a mailbox that cannot be read does not send, and the test names why', asyn
   const team = await addTeam(server, {}, { smtpUrl: smtp.url, imapUrl: dovecot.url('sam', 'wrong-secret') });
   await team.approve(await team.addDraft());
   await nextMinute();
-  expect((await team.api.sending.listOutgoing(team)).items).toMatchObject([{ status: 'queued', holdReason: expect.stringContaining('refused the login') }]);
-  expect(await team.api.mailboxes.test(team.mailbox)).toMatchObject({ smtp: { ok: true }, imap: { ok: false } });
+  expect((await team.api.sending.listOutgoing(team)).items).toMatchObject([
+    { status: 'queued', holdReason: expect.stringContaining('refused the login') },
+  ]);
+  expect(await team.api.mailboxes.test(team.mailbox)).toMatchObject({
+    smtp: { ok: true },
+    imap: { ok: false },
+  });
   await team.api.mailboxes.update({ id: team.mailbox.id, smtpUrl: smtp.url.replace('smtp:', 'smtps:') });
   expect((await team.api.mailboxes.test(team.mailbox)).smtp.message).toContain('does not start with TLS');
   const stored = await server.services.db.selectFrom('mailboxes').selectAll().execute();
-  expect(JSON.stringify([stored, await team.api.mailboxes.list(team), await team.api.audit.list(team)])).not.toMatch(/hunter2|wrong-secret/);
+  expect(
+    JSON.stringify([stored, await team.api.mailboxes.list(team), await team.api.audit.list(team)]),
+  ).not.toMatch(/hunter2|wrong-secret/);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import { serveSite } from '#testing/company-site.ts';
 import { createSiteReader } from './read-site.ts';
-import { serveSite } from './testing/company-site.ts';
 
 const HOME = 'Acme builds refrigerated trailers for grocers & pharmacies in twelve countries.';
 const ABOUT = 'Founded in 1998, Acme employs 240 people at its plants in Ghent and Lille.';

@@ -11,7 +11,8 @@ afterAll(smtp.close);
 server.clock.set('2030-03-04T10:00:02Z');
 
 const silence = new Promise(() => {});
-const impatient = (services, mailbox) => (mailbox.kind === 'real' ? createRealTransport(services, mailbox, 3000) : transportFor(services, mailbox));
+const impatient = (services, mailbox) =>
+  mailbox.kind === 'real' ? createRealTransport(services, mailbox, 3000) : transportFor(services, mailbox);
 
 async function nextMinutes(count = 1) {
   for (let minute = 0; minute < count; minute++) {
@@ -36,14 +37,25 @@ async function queue(count, settings = {}, mailbox = { smtpUrl: smtp.url }) {
 
 test('two hours at rates 1, 20, 60, 61 and 200 reach the rate and never pass it, with overlapping runs', async () => {
   const teams = new Map();
-  for (const rate of [1, 20, 60, 61, 200]) teams.set(rate, await queue(2 * rate + 2, { sendRatePerHour: rate }, {}));
-  for (let minute = 0; minute < 120; minute++) await Promise.all([nextMinutes(), minute % 10 || runSendJob(server.services)]);
+  for (const rate of [1, 20, 60, 61, 200])
+    teams.set(rate, await queue(2 * rate + 2, { sendRatePerHour: rate }, {}));
+  for (let minute = 0; minute < 120; minute++)
+    await Promise.all([nextMinutes(), minute % 10 || runSendJob(server.services)]);
 
   for (const [rate, { workspaceId, drafts }] of teams) {
-    const sent = await server.services.db.selectFrom('drafts').select(['id', 'sentAt']).where('workspaceId', '=', workspaceId).where('status', '=', 'sent').orderBy('id').execute();
+    const sent = await server.services.db
+      .selectFrom('drafts')
+      .select(['id', 'sentAt'])
+      .where('workspaceId', '=', workspaceId)
+      .where('status', '=', 'sent')
+      .orderBy('id')
+      .execute();
     expect(sent.map(({ id }) => id)).toEqual(drafts.slice(0, 2 * rate).map(({ id }) => id));
     const minutes = sent.map(({ sentAt }) => Math.floor(Date.parse(sentAt) / 60_000));
-    const most = (span) => Math.max(...minutes.map((from) => minutes.filter((minute) => minute >= from && minute < from + span).length));
+    const most = (span) =>
+      Math.max(
+        ...minutes.map((from) => minutes.filter((minute) => minute >= from && minute < from + span).length),
+      );
     expect([most(60), most(1)]).toEqual([rate, Math.ceil(rate / 60)]);
   }
 }, 300_000);
@@ -61,7 +73,11 @@ test('the email is the approved text in both parts, with one-click unsubscribe t
 
   const link = server.url + new URL(header('list-unsubscribe').slice(1, -1)).pathname;
   const blocked = async () => (await team.api.doNotContact.list(team)).items.map(({ value }) => value);
-  expect([(await fetch(link)).status, (await fetch(`${link}x`, { method: 'POST' })).status, await blocked()]).toEqual([200, 404, []]);
+  expect([
+    (await fetch(link)).status,
+    (await fetch(`${link}x`, { method: 'POST' })).status,
+    await blocked(),
+  ]).toEqual([200, 404, []]);
   await fetch(link, { method: 'POST', body: new URLSearchParams({ 'List-Unsubscribe': 'One-Click' }) });
   expect(await blocked()).toEqual([draft.toEmail]);
 });
@@ -73,14 +89,20 @@ test('a temporary refusal backs off without blocking the queue, and keeps its Me
   smtp.behave = () => {};
   expect((await team.outgoing())[0].holdReason).toContain('Try later');
   await nextMinutes(2);
-  expect(smtp.inbox.map(({ messageId }) => messageId)).toEqual([1, 0].map((index) => `<${team.drafts[index].id}@example.com>`));
+  expect(smtp.inbox.map(({ messageId }) => messageId)).toEqual(
+    [1, 0].map((index) => `<${team.drafts[index].id}@example.com>`),
+  );
 });
 
 test("a permanent refusal fails with the provider's words, and Retry queues it again", async () => {
   const team = await queue(1);
   smtp.behave = (step) => step === 'rcpt' && '552 5.2.2 Mailbox full';
   await nextMinutes();
-  expect(await team.get()).toMatchObject({ status: 'failed', deliveryUnknown: false, failReason: '552 5.2.2 Mailbox full' });
+  expect(await team.get()).toMatchObject({
+    status: 'failed',
+    deliveryUnknown: false,
+    failReason: '552 5.2.2 Mailbox full',
+  });
   smtp.behave = () => {};
   await team.api.drafts.retry(await team.get());
   await nextMinutes();
@@ -96,7 +118,9 @@ test.each([
   await nextMinutes();
   smtp.behave = () => {};
   await nextMinutes();
-  expect(await team.outgoing()).toMatchObject(Array(2).fill({ status: 'queued', holdReason: expect.stringContaining(reply) }));
+  expect(await team.outgoing()).toMatchObject(
+    Array(2).fill({ status: 'queued', holdReason: expect.stringContaining(reply) }),
+  );
   await team.api.mailboxes.release(team.mailbox);
   await nextMinutes();
   expect(smtp.inbox).toHaveLength(1);
@@ -107,7 +131,7 @@ test('silence before DATA leaves the draft queued, and delays no other mailbox',
   const quick = await queue(1);
   smtp.behave = (_, detail) => detail === slow.drafts[0].toEmail && silence;
   const run = nextMinutes();
-  await expect.poll(quick.get).toMatchObject({ status: 'sent' });
+  await expect.poll(() => quick.get()).toMatchObject({ status: 'sent' });
   expect((await slow.get()).status).toBe('sending');
   await run;
   expect((await slow.get()).status).toBe('queued');
@@ -121,7 +145,12 @@ test('silence after DATA is never sent again by itself, and a reply proves that 
   expect(draft).toMatchObject({ status: 'failed', deliveryUnknown: true });
   await expect(team.api.drafts.retry(draft)).rejects.toThrow('may already have been delivered');
   await expect(team.api.drafts.returnToPending(draft)).rejects.toThrow('may already have been delivered');
-  await team.receive({ from: 'assistant@example.net', subject: 'Re: Quick idea', text: 'Thanks', inReplyTo: smtp.inbox[0].messageId });
+  await team.receive({
+    from: 'assistant@example.net',
+    subject: 'Re: Quick idea',
+    text: 'Thanks',
+    inReplyTo: smtp.inbox[0].messageId,
+  });
   expect([(await team.get()).status, smtp.inbox.length]).toEqual(['sent', 1]);
 });
 
@@ -129,8 +158,16 @@ test('a paused agent, sending hours and the daily cap each hold, and say so', as
   const sendingHours = { startHour: 9, endHour: 17, weekdaysOnly: false, zone: 'contact' };
   server.clock.set('2030-03-06T10:00:00Z');
   const team = await queue(3, {}, { smtpUrl: smtp.url, dailyCap: 1, sendingHours });
-  await team.api.records.update({ entity: 'contact', id: team.drafts[0].contactId, values: { timeZone: 'America/Los_Angeles' } });
-  expect(await team.outgoing()).toMatchObject([{ holdReason: expect.stringContaining('Outside sending hours') }, { expectedAt: '2030-03-06T10:01:00.000Z' }, {}]);
+  await team.api.records.update({
+    entity: 'contact',
+    id: team.drafts[0].contactId,
+    values: { timeZone: 'America/Los_Angeles' },
+  });
+  expect(await team.outgoing()).toMatchObject([
+    { holdReason: expect.stringContaining('Outside sending hours') },
+    { expectedAt: '2030-03-06T10:01:00.000Z' },
+    {},
+  ]);
   await team.api.agents.setPaused({ id: team.agent.id, paused: true });
   await nextMinutes();
   expect((await team.outgoing())[1].holdReason).toBe('Logistics outbound is paused');
@@ -143,7 +180,12 @@ test('a paused agent, sending hours and the daily cap each hold, and say so', as
 test('a spike of bounces holds the mailbox', async () => {
   const team = await queue(6);
   await nextMinutes(5);
-  for (const { toEmail } of team.drafts.slice(0, 5)) await team.receive({ from: 'postmaster@example.org', subject: 'Undeliverable', text: `${toEmail} 554 5.7.1 Blocked as spam` });
+  for (const { toEmail } of team.drafts.slice(0, 5))
+    await team.receive({
+      from: 'postmaster@example.org',
+      subject: 'Undeliverable',
+      text: `${toEmail} 554 5.7.1 Blocked as spam`,
+    });
   await nextMinutes();
   expect((await team.outgoing())[0].holdReason).toContain('5 of its recent emails bounced');
   expect((await team.api.doNotContact.list(team)).items).toEqual([]);

@@ -5,7 +5,7 @@ import { type InboundHandler, MAX_MAIL_BYTES } from './mail-transport.ts';
 
 /** Gmail's archive is `\All`. */
 const WATCHED = ['\\Inbox', '\\Junk', '\\Archive', '\\All', '\\Sent'];
-const CLOCK_SKEW_MS = 10 * 60_000;
+/** Allowed for wherever our clock is compared with the mail server's. */
 const DAY_MS = 86_400_000;
 
 /** Reads what is new in every watched folder. Folders are opened read-only, so no flag ever changes. */
@@ -54,7 +54,7 @@ export async function readFolders(
       );
       // Old mail gets a new number when a person moves it.
       const isOld =
-        about && new Date(about.internalDate ?? readAt).getTime() < Date.parse(startedAt) - CLOCK_SKEW_MS;
+        about && new Date(about.internalDate ?? readAt).getTime() < Date.parse(startedAt) - DAY_MS;
       if (about && !isOld && !about.flags?.has('\\Draft')) {
         const isOversized = (about.size ?? 0) > MAX_MAIL_BYTES;
         const message = await client.fetchOne(

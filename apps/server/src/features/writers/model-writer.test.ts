@@ -1,7 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
+import { email, type Reply, serveModel } from '#testing/model-stand-in.ts';
 import { createModelWriter } from './model-writer.ts';
 import { dana, firstEmail } from './testing/assignment.ts';
-import { email, type Reply, serveModel } from './testing/model-stand-in.ts';
 
 const note = { sourceTitle: 'News', excerpt: 'Northwind opened a depot in Leeds.' };
 

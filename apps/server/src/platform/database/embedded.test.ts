@@ -23,7 +23,9 @@ test('a second server on the same folder is refused', async () => {
 });
 
 test('PGlite is pinned, since a minor release can change the PostgreSQL major', () => {
-  expect(JSON.parse(fs.readFileSync('package.json', 'utf8')).dependencies['@electric-sql/pglite']).toBe('0.6.4');
+  expect(JSON.parse(fs.readFileSync('package.json', 'utf8')).dependencies['@electric-sql/pglite']).toBe(
+    '0.6.4',
+  );
 });
 
 test('upkeep stops a table from growing under updates, and lets requests in meanwhile', async () => {

@@ -24,24 +24,38 @@ const ids = {
   message: (await api.mail.listMessages({ threadId: thread.id })).items[0].id,
   record: draft.contactId,
   field: (await api.fields.create({ workspaceId, entity: 'deal', label: 'Seats', type: 'number' })).id,
-  task: (await api.tasks.upsert({ workspaceId, values: { type: 'call', title: 'Call', dueAt: '2030-01-01T00:00:00Z' } })).id,
+  task: (
+    await api.tasks.upsert({
+      workspaceId,
+      values: { type: 'call', title: 'Call', dueAt: '2030-01-01T00:00:00Z' },
+    })
+  ).id,
   apiKey: apiKey.id,
   webhook: (await api.webhooks.create({ workspaceId, url: server.url, events: ['draft.sent'] })).id,
 };
 const theirKey = (await theirs.api.apiKeys.create({ workspaceId: theirs.workspaceId, name: 'Key' })).key;
-const statusOf = (call) => call.then(() => 200, ({ status }) => status);
+const statusOf = (call) =>
+  call.then(
+    () => 200,
+    ({ status }) => status,
+  );
 
-const calls = Object.entries(contract).flatMap(([group, names]) => Object.entries(names).map(([name, call]) => ({ group, name, ...call['~orpc'].meta.access })));
+const calls = Object.entries(contract).flatMap(([group, names]) =>
+  Object.entries(names).map(([name, call]) => ({ group, name, ...call['~orpc'].meta.access })),
+);
 
-test.each(calls.filter(({ who }) => who !== 'anyone'))('$group/$name refuses those it is not for', async ({ group, name, who, resource, field, apiKey: takesKeys }) => {
-  const attempt = (client) => statusOf(client[group][name]({ [field]: ids[resource], entity: 'contact' }));
-  expect(await attempt(server.api)).toBe(401);
-  if (!takesKeys) expect(await attempt(connect(server.url, () => apiKey.key))).toBe(403);
-  if (who === 'user') return;
-  expect(await attempt(theirs.api)).toBe(resource === 'workspace' ? 403 : 404);
-  expect([403, 404]).toContain(await attempt(connect(server.url, () => theirKey)));
-  if (who === 'admin') expect(await attempt(ours.member.api)).toBe(403);
-});
+test.each(calls.filter(({ who }) => who !== 'anyone'))(
+  '$group/$name refuses those it is not for',
+  async ({ group, name, who, resource, field, apiKey: takesKeys }) => {
+    const attempt = (client) => statusOf(client[group][name]({ [field]: ids[resource], entity: 'contact' }));
+    expect(await attempt(server.api)).toBe(401);
+    if (!takesKeys) expect(await attempt(connect(server.url, () => apiKey.key))).toBe(403);
+    if (who === 'user') return;
+    expect(await attempt(theirs.api)).toBe(resource === 'workspace' ? 403 : 404);
+    expect([403, 404]).toContain(await attempt(connect(server.url, () => theirKey)));
+    if (who === 'admin') expect(await attempt(ours.member.api)).toBe(403);
+  },
+);
 
 test("another workspace's ids are refused inside an input too", async () => {
   const own = { workspaceId: theirs.workspaceId };
@@ -56,11 +70,16 @@ test("another workspace's ids are refused inside an input too", async () => {
       theirs.api.records.create({ ...own, entity: 'contact', id: ids.record, values: { name: 'x' } }),
       theirs.api.records.create({ ...own, entity: 'deal', values: { name: 'x', contactId: ids.record } }),
       theirs.api.tasks.upsert({ ...own, id: ids.task, values: task }),
-      theirs.api.tasks.upsert({ ...own, values: { ...task, related: { entity: 'contact', id: ids.record } } }),
+      theirs.api.tasks.upsert({
+        ...own,
+        values: { ...task, related: { entity: 'contact', id: ids.record } },
+      }),
     ].map(statusOf),
   );
   expect(statuses).toEqual([404, 404, 404, 404, 404, 404, 400, 409, 400]);
-  expect((await theirs.api.mail.listThreads({ ...own, record: { entity: 'contact', id: ids.record } })).items).toEqual([]);
+  expect(
+    (await theirs.api.mail.listThreads({ ...own, record: { entity: 'contact', id: ids.record } })).items,
+  ).toEqual([]);
   expect(await (await listen(server.url, await theirs.admin.token(), workspaceId)).closed).toBe(4403);
 });
 
@@ -69,7 +88,9 @@ test("a member's live frames hold nothing that only admins may read, and resume 
   await api.invites.create({ workspaceId, email: 'secret@example.com', role: 'admin' });
   await theirs.addContact({ name: 'Secret' });
   const contact = await ours.addContact();
-  await expect.poll(live.changes).toEqual([{ entity: 'contact', id: contact.id, row: await ours.member.api.records.get(contact) }]);
+  await expect
+    .poll(live.changes)
+    .toEqual([{ entity: 'contact', id: contact.id, row: await ours.member.api.records.get(contact) }]);
   expect(JSON.stringify(live.frames)).not.toMatch(/secret/i);
 
   const later = await listen(server.url, await ours.member.token(), workspaceId, live.frames[0].cursor);
@@ -94,10 +115,15 @@ test.each([
     headers: { 'content-type': 'application/json', authorization: `Bearer ${await ours.admin.token()}` },
     body: typeof input === 'string' ? input : JSON.stringify({ workspaceId, entity: 'contact', ...input }),
   });
-  expect([response.status, await response.json()]).toMatchObject([status, { code: expect.any(String), message: expect.stringContaining(cause) }]);
+  expect([response.status, await response.json()]).toMatchObject([
+    status,
+    { code: expect.any(String), message: expect.stringContaining(cause) },
+  ]);
 });
 
 test('the OpenAPI document has every call', async () => {
   const { paths } = await (await fetch(`${server.url}/api/v1/openapi.json`)).json();
-  expect(Object.keys(paths)).toEqual(expect.arrayContaining(calls.map(({ group, name }) => `/${group}/${name}`)));
+  expect(Object.keys(paths)).toEqual(
+    expect.arrayContaining(calls.map(({ group, name }) => `/${group}/${name}`)),
+  );
 });

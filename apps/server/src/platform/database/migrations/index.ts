@@ -9,8 +9,7 @@ import { signIn } from './0008-sign-in.ts';
 import { sending } from './0009-sending.ts';
 import { outreach } from './0010-outreach.ts';
 import { integrations } from './0011-integrations.ts';
-import { imports } from './0012-imports.ts';
-import { notifications } from './0013-notifications.ts';
+import { notifications } from './0012-notifications.ts';
 
 /** Run in name order. A released migration never changes; add another. */
 export const migrations: Record<string, string> = {
@@ -25,6 +24,5 @@ export const migrations: Record<string, string> = {
   '0009-sending': sending,
   '0010-outreach': outreach,
   '0011-integrations': integrations,
-  '0012-imports': imports,
-  '0013-notifications': notifications,
+  '0012-notifications': notifications,
 };

@@ -3,7 +3,6 @@ import type { AgentTables } from './agent.ts';
 import type { ChangeTables } from './change.ts';
 import type { CrmTables } from './crm.ts';
 import type { DraftTables } from './draft.ts';
-import type { ImportTables } from './import.ts';
 import type { IntegrationTables } from './integration.ts';
 import type { MailTables } from './mail.ts';
 import type { MailboxTables } from './mailbox.ts';
@@ -23,5 +22,4 @@ export type Tables = AccountTables &
   SendingTables &
   OutreachTables &
   IntegrationTables &
-  ImportTables &
   NotificationTables;

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
-import type { ModelConnection } from '../language-model.ts';
 
 export type Reply = { text: string } | { status: 401 | 429 | 500 } | 'refusal' | 'silence';
 
@@ -93,10 +92,7 @@ const PROTOCOLS = {
 };
 
 /** Speaks a provider's protocol on loopback until the test ends. Every answer costs 800 tokens. */
-export async function serveModel(
-  provider: ModelConnection['provider'],
-  reply: (request: string) => Reply | Promise<Reply>,
-) {
+export async function serveModel(provider, reply: (request: string) => Reply | Promise<Reply>) {
   const protocol = PROTOCOLS[provider];
   const requests = [];
   const server = createServer(async (request, response) => {

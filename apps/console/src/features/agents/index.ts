@@ -1,0 +1,3 @@
+export { AgentPage } from './agent-page';
+export { AgentsPage } from './agents-page';
+export { WriterPage } from './writer-page';

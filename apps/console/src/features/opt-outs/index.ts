@@ -1,0 +1,1 @@
+export { DoNotContactPage } from './do-not-contact-page';

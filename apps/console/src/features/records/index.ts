@@ -1,0 +1,1 @@
+export { EntitySelect, entityNames, RecordsPage } from './records-page';

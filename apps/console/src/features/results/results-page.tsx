@@ -1,0 +1,108 @@
+import '@mantine/charts/styles.css';
+import { useCall, useWholeList, useWorkspace } from '@approval/client/react';
+import type { DayResults } from '@approval/domain';
+import { BarChart } from '@mantine/charts';
+import { NativeSelect, SimpleGrid } from '@mantine/core';
+import { type ReactNode, useState } from 'react';
+import { DataTable, Missing, Page, Section } from '@/ui';
+
+type Series = [
+  name: Exclude<keyof DayResults, 'day' | 'averageSecondsToDecide'>,
+  label: string,
+  color: string,
+];
+
+const charts: Record<string, Series[]> = {
+  Drafted: [['drafted', 'Drafted', 'indigo']],
+  Decided: [
+    ['approvedUnchanged', 'Approved unchanged', 'green'],
+    ['edited', 'Edited', 'yellow'],
+    ['rejected', 'Rejected', 'red'],
+  ],
+  'Sent and answered': [
+    ['sent', 'Sent', 'indigo'],
+    ['replied', 'Replied', 'green'],
+    ['bounced', 'Bounced', 'red'],
+  ],
+};
+const periods = ['7', '30', '90', '365'].map((value) => ({ value, label: `Last ${value} days` }));
+
+export function ResultsPage(): ReactNode {
+  const { workspaceId } = useWorkspace();
+  const [agentId, setAgentId] = useState('');
+  const [days, setDays] = useState('30');
+  const agents = useWholeList('agents.list', { workspaceId }).data ?? [];
+  const results = useCall('reports.results', {
+    workspaceId,
+    agentId: agentId || undefined,
+    days: Number(days),
+  });
+  const data = results.data?.days.map((day) => ({
+    ...day,
+    label: new Date(`${day.day}T12:00`).toLocaleDateString(undefined, { day: 'numeric', month: 'short' }),
+    minutes: day.averageSecondsToDecide && Math.round(day.averageSecondsToDecide / 6) / 10,
+  }));
+  const total = (name: Series[0]): number => data?.reduce((sum, day) => sum + day[name], 0) ?? 0;
+  const frame = {
+    h: 200,
+    data: data ?? [],
+    dataKey: 'label',
+    withLegend: true,
+    yAxisProps: { allowDecimals: false },
+    textColor: 'var(--mantine-color-dimmed)',
+    gridColor: 'var(--mantine-color-default-border)',
+  };
+
+  const filters = (
+    <>
+      <NativeSelect
+        aria-label="Agent"
+        value={agentId}
+        data={[
+          { value: '', label: 'All agents' },
+          ...agents.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+        onChange={({ target }) => setAgentId(target.value)}
+      />
+      <NativeSelect
+        aria-label="Period"
+        value={days}
+        data={periods}
+        onChange={({ target }) => setDays(target.value)}
+      />
+    </>
+  );
+  return (
+    <Page title="Results" actions={filters}>
+      {data ? (
+        <SimpleGrid cols={{ base: 1, md: 2 }}>
+          {Object.entries(charts).map(([title, series]) => (
+            <Section
+              key={title}
+              title={title}
+              about={series.map(([name, label]) => `${total(name)} ${label.toLowerCase()}`).join(' · ')}
+            >
+              <BarChart
+                {...frame}
+                type={title === 'Decided' ? 'stacked' : 'default'}
+                series={series.map(([name, label, color]) => ({ name, label, color }))}
+              />
+            </Section>
+          ))}
+          <Section title="Time to decision" about="From drafting to a person's decision, on average.">
+            <BarChart {...frame} series={[{ name: 'minutes', label: 'Minutes', color: 'gray' }]} />
+          </Section>
+        </SimpleGrid>
+      ) : (
+        <Missing result={results} />
+      )}
+      <Section title="Reject reasons">
+        <DataTable
+          result={{ ...results, data: results.data?.rejectReasons }}
+          empty="None were given."
+          columns={{ Reason: ({ reason }) => reason, Times: ({ count }) => count }}
+        />
+      </Section>
+    </Page>
+  );
+}

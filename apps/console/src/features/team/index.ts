@@ -1,0 +1,2 @@
+export { AuditPage } from './audit-page';
+export { TeamPage } from './team-page';

@@ -1,0 +1,1 @@
+export { NewWorkspaceForm, tellReturned, WorkspaceForm } from './workspace-forms';

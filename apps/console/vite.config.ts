@@ -1,0 +1,9 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+export default defineConfig({
+  base: '/console/',
+  plugins: [react()],
+  resolve: { tsconfigPaths: true },
+  build: { chunkSizeWarningLimit: 1000 },
+});
