@@ -15,7 +15,7 @@ const HEAD_CHARACTERS = 200_000;
 const HEAD_ROWS = 30;
 const SLICE_CHARACTERS = 256 * 1024;
 const FOOTER =
-  /^(?:grand |sub)?totals?\b(?!\s+\p{L})|copyright|©|confidential|generated (?:by|on|at)|exported|^end of|^source:|^notes?:|^page \d|^\(?\d+ (?:rows|records)/iu;
+  /^(?:grand |sub)?totals?\b(?!\s+\p{L})|copyright|©|confidential|generated (?:by|on|at)|exported|^end of|^[-=`_*]{3}|^source:|^notes?:|^page \d|^\(?\d+ (?:rows|records)/iu;
 
 const filled = (cells: string[]): number => cells.filter(Boolean).length;
 

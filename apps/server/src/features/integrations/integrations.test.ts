@@ -56,7 +56,7 @@ test('webhooks are signed, retried under one id, and by default never reach a pr
 test('the example in the docs submits one draft however often it runs, and a revoked key stops working', async () => {
   const { api, workspaceId } = await addTeam(server);
   const { id, key } = await api.apiKeys.create({ workspaceId, name: 'Docs' });
-  const [, example] = /```js\n([^]*?)```/.exec(readFileSync('docs/api.md', 'utf8'));
+  const [, example] = /```js\n(.*?)```/s.exec(readFileSync('docs/api.md', 'utf8'));
   const run = () =>
     promisify(execFile)(process.execPath, ['--input-type=module', '--eval', example], {
       env: { SERVER: server.url, API_KEY: key, WORKSPACE_ID: workspaceId },
