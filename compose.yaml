@@ -29,7 +29,7 @@ services:
     image: caddy:2
     restart: unless-stopped
     command: caddy reverse-proxy --from ${DOMAIN:?} --to server:4000
-    ports: ['80:80', '443:443']
+    ports: ["80:80", "443:443"]
     volumes: [certificates:/data]
 
 volumes:

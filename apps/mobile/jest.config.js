@@ -25,4 +25,6 @@ module.exports = {
   globalTeardown: '<rootDir>/src/testing/stop-server.js',
   testTimeout: 180_000,
   forceExit: true,
+  // The live connection updates screens outside act(), which React would report at length.
+  silent: true,
 };

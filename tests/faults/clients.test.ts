@@ -119,12 +119,10 @@ test.each([1, 2])(
       async (phone) => {
         const draft = pick(shown(phone, lists[2]) ?? []);
         if (!draft) return;
-        phone
-          .open()
-          .windows.open({
-            decision: { id: draft.id, version: draft.version, action: pick(['approve', 'reject']) },
-            contactName: '',
-          });
+        phone.open().windows.open({
+          decision: { id: draft.id, version: draft.version, action: pick(['approve', 'reject']) },
+          contactName: '',
+        });
         await phone.open().windows.submitAll();
       },
       ({ network }) => network.sockets.at(-1).close(),

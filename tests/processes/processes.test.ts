@@ -22,7 +22,14 @@ test('three processes share changes, decisions, jobs and sign-in limits', async 
   const { items } = await apis[1].drafts.listPending(team);
   expect(items).toHaveLength(1);
   const race = (call) => Promise.allSettled(Array.from({ length: 12 }, (_, n) => call(apis[n % 3], n)));
-  const decided = await race((api, n) => api.drafts.decide({ id: items[0].id, version: 1, action: 'approve', edits: { subject: `Take ${n}`, body: 'Hello' } }));
+  const decided = await race((api, n) =>
+    api.drafts.decide({
+      id: items[0].id,
+      version: 1,
+      action: 'approve',
+      edits: { subject: `Take ${n}`, body: 'Hello' },
+    }),
+  );
   expect(decided.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
   const guesses = await race((api) => api.auth.login({ email: team.admin.email, password: 'guess' }));
   expect(guesses.filter(({ reason }) => reason.status === 429)).toHaveLength(2);

@@ -13,7 +13,10 @@ const MINUTE_MS = 1000;
 const LONGEST_MS = 10 * 60_000;
 
 /** Sends through three processes on a fast clock, while they are killed and PostgreSQL crashes at random. */
-export async function soak(postgres: Postgres, { sends, mailboxes, seed }: { sends: number; mailboxes: number; seed: number }) {
+export async function soak(
+  postgres: Postgres,
+  { sends, mailboxes, seed }: { sends: number; mailboxes: number; seed: number },
+) {
   const random = seededRandom(seed);
   const smtp = await startSmtpServer();
   const { server, env, close } = await setStage(postgres);
@@ -22,15 +25,23 @@ export async function soak(postgres: Postgres, { sends, mailboxes, seed }: { sen
     Array.from({ length: mailboxes }, async () => {
       const team = await addTeam(server, { sendRatePerHour: RATE }, { smtpUrl: smtp.url, dailyCap: 5000 });
       await team.addDraft();
-      for (let made = 0; made < sends / mailboxes; made++) approved.add((await team.approve(await team.addDraft())).toEmail);
+      for (let made = 0; made < sends / mailboxes; made++)
+        approved.add((await team.approve(await team.addDraft())).toEmail);
     }),
   );
 
-  const start = () => startProcess({ ...env, QUIET: '1', EPOCH: String(epoch), MINUTE_MS: String(MINUTE_MS) }, [join(CLI, '../testing/fast-server.ts')]);
+  const start = () =>
+    startProcess({ ...env, QUIET: '1', EPOCH: String(epoch), MINUTE_MS: String(MINUTE_MS) }, [
+      join(CLI, '../testing/fast-server.ts'),
+    ]);
   const epoch = Date.now();
   const processes = await Promise.all([start(), start(), start()]);
   const query = async (statement) => (await statement.execute(server.services.db)).rows;
-  const isDone = () => query(sql`select 1 from drafts where status in ('queued', 'sending') limit 1`).then((rows) => rows.length === 0, () => false);
+  const isDone = () =>
+    query(sql`select 1 from drafts where status in ('queued', 'sending') limit 1`).then(
+      (rows) => rows.length === 0,
+      () => false,
+    );
   let faults = 0;
   while (!(await isDone()) && Date.now() < epoch + LONGEST_MS) {
     await sleep(500 + random() * 2000);
@@ -43,7 +54,9 @@ export async function soak(postgres: Postgres, { sends, mailboxes, seed }: { sen
 
   const received = smtp.inbox.map(({ to }) => to[0].address);
   const reached = new Set(received);
-  const drafts = await query(sql`select to_email, status, delivery_unknown from drafts where decided_by is not null`);
+  const drafts = await query(
+    sql`select to_email, status, delivery_unknown from drafts where decided_by is not null`,
+  );
   const overRate = await query(sql`
     select 1 from (
       select count(*) over (partition by mailbox_id order by minute range 59 preceding) as hourly,
@@ -58,6 +71,11 @@ export async function soak(postgres: Postgres, { sends, mailboxes, seed }: { sen
     duplicated: received.length - reached.size,
     unapproved: received.filter((address) => !approved.has(address)).length,
     overRate: overRate.length,
-    lost: approved.size - drafts.filter(({ toEmail, status, deliveryUnknown }) => deliveryUnknown || (status === 'sent' && reached.has(toEmail))).length,
+    lost:
+      approved.size -
+      drafts.filter(
+        ({ toEmail, status, deliveryUnknown }) =>
+          deliveryUnknown || (status === 'sent' && reached.has(toEmail)),
+      ).length,
   };
 }

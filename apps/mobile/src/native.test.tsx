@@ -1,11 +1,11 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import * as SecureStore from 'expo-secure-store';
 import { client } from '@/platform/client';
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 20_000 });
 
 const { SERVER_URL, ADMIN_EMAIL: email, ADMIN_PASSWORD: password } = process.env;
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));

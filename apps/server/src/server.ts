@@ -31,6 +31,8 @@ import { loadSecrets } from '#platform/secrets.ts';
 import type { Services } from '#platform/services.ts';
 import type { Settings } from '#platform/settings.ts';
 
+const CALLS_FINISH_MS = 5000;
+
 const featureMakers = {
   auth: authFeature,
   workspaces: workspacesFeature,
@@ -112,7 +114,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     listen: () => app.listen({ port: settings.port, host: settings.host }),
     async close() {
       live.close();
+      // A browser may hold a connection open on which it has asked for nothing.
+      const deadline = setTimeout(() => app.server.closeAllConnections(), CALLS_FINISH_MS);
       await app.close();
+      clearTimeout(deadline);
       await Promise.all([jobs.stop(), ...stops.map((stop) => stop())]);
       await database.close();
     },

@@ -6,6 +6,9 @@ export const theme = createTheme({
   primaryColor: 'indigo',
   headings: { sizes: { h1: { fontSize: '1.75rem' }, h2: { fontSize: '1.125rem' } } },
   components: {
+    Alert: { styles: { message: { color: 'var(--mantine-color-text)' } } },
+    // Otherwise each dialog's header is a second banner of the page.
+    ModalHeader: { defaultProps: { role: 'presentation' } },
     Badge: { defaultProps: { variant: 'light', tt: 'none', size: 'lg', fw: 600 } },
     Modal: { defaultProps: { closeButtonProps: { 'aria-label': 'Close' }, size: 'lg' } },
   },

@@ -1,5 +1,8 @@
 /** Stand-ins for what needs a phone. The network is real. */
 jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock(
+  '../../../../node_modules/react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings',
+);
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );

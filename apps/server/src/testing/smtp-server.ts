@@ -18,6 +18,7 @@ export async function startSmtpServer() {
       : null;
   }
   const server = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
     authOptional: true,
     allowInsecureAuth: true,
     authMethods: ['PLAIN', 'XOAUTH2'],

@@ -22,6 +22,9 @@ const SELF_INTRODUCTION = /\b(?:i['’]m|i am|my name is|this is) $/i;
 /** German capitalises every noun, so capitals there mark no names. */
 const GERMAN = /\b(?:und|ich|wir|Ihnen|Ihre?|nicht|für)\b/;
 
+/** No email has more figures, or more names, and judging them all would hold up typing. */
+const MAX_JUDGED = 300;
+
 export type Sources = { words: Set<string>; values: Set<string> };
 
 export function readSources(texts: string[]): Sources {
@@ -38,14 +41,10 @@ function isKnown(word: string, { words }: Sources): boolean {
 }
 
 function* findUnknownNames(text: string, sources: Sources): Generator<[number, string]> {
-  const verdicts = new Map<string, boolean>();
+  let judged = 0;
   for (const { 0: phrase, index } of text.matchAll(CAPITALISED)) {
-    if (!verdicts.has(phrase))
-      verdicts.set(
-        phrase,
-        phrase.split(/[ &]+/).every((word) => isKnown(word, sources)),
-      );
-    if (verdicts.get(phrase)) continue;
+    if (judged++ === MAX_JUDGED * 2) return;
+    if (phrase.split(/[ &]+/).every((word) => isKnown(word, sources))) continue;
     const before = text.slice(Math.max(0, index - 12), index);
     if (/[\wÀ-ɏ@]$/.test(before) || SELF_INTRODUCTION.test(before)) continue;
     const opensSentence =
@@ -81,8 +80,9 @@ export function findUnsupportedClaims(
 ): Flag[] {
   const text = withoutLinks(field === 'body' ? claimingPart(written) : written);
   const claims: [number, string][] = [];
+  let judged = 0;
   for (const figure of findFigures(text)) {
-    if (claims.length === MAX_FLAGS_PER_CODE) break;
+    if (claims.length === MAX_FLAGS_PER_CODE || judged++ === MAX_JUDGED) break;
     if (figure.values.some((value) => sources.values.has(value)) || !isClaim(text, figure, now.getFullYear()))
       continue;
     const end = figure.start + figure.text.length;

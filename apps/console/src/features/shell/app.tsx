@@ -64,7 +64,7 @@ function Shell(): ReactNode {
       <AppShell.Header>
         <Group h="100%" px="md" wrap="nowrap">
           <Burger opened={isMenuOpen} onClick={menu.toggle} hiddenFrom="sm" aria-label="Menu" />
-          <Text fw={700} visibleFrom="sm" w={176}>
+          <Text fw={700} visibleFrom="sm" size="sm" w={192}>
             Sales Agent Approval
           </Text>
           <NativeSelect

@@ -26,7 +26,8 @@ export function readYesNo(cell: string): boolean | null {
 }
 
 export function readNumber(cell: string, mark: DecimalMark): number | null {
-  const bare = cell.normalize('NFKC')
+  const bare = cell
+    .normalize('NFKC')
     .replace(/[$€£¥₹]|\b[A-Z]{3}\b/g, '')
     .trim()
     .replace(/^\((.*)\)$/, '-$1');

@@ -15,7 +15,6 @@ import { storeBatch } from './store.ts';
 /** Small enough that a decision waiting behind a batch on the embedded database barely notices. */
 const BATCH_ROWS = 400;
 const SAMPLES = 3;
-const WORTH_ANALYSING = 1000;
 
 export type Plan = { options: ImportOptions; table: Table; reading: Reading };
 
@@ -62,6 +61,11 @@ export async function runImport(
 ): Promise<ImportResult> {
   const result: ImportResult = { created: 0, updated: 0, skipped: table.footerRows, errors: [] };
   const seen = new Set<string>();
+  async function analyse(): Promise<void> {
+    for (const name of new Set([recordTables[entity], recordTables.company]))
+      await sql`analyze ${sql.table(name)}`.execute(services.db);
+  }
+
   try {
     for (let done = 0; done < table.rows.length; done += BATCH_ROWS) {
       const rows = table.rows.slice(done, done + BATCH_ROWS).map((row) => ({ row, ...reading.read(row) }));
@@ -76,16 +80,15 @@ export async function runImport(
       for (const row of rows)
         if ('problem' in row)
           result.errors.push({ row: row.row.number, message: row.problem, cells: row.row.cells });
+      // Plans made for an empty table would read all of it for each row.
+      if (done === BATCH_ROWS) await analyse();
       onProgress?.(done + rows.length);
       await yieldToRequests();
     }
   } finally {
     await publishRefetch(services, actor.workspaceId);
   }
-  if (result.created >= WORTH_ANALYSING) {
-    for (const name of new Set([recordTables[entity], recordTables.company]))
-      await sql`analyze ${sql.table(name)}`.execute(services.db);
-  }
+  if (result.created >= BATCH_ROWS) await analyse();
   await transact(services, (tx) =>
     recordChange(
       tx,

@@ -33,11 +33,11 @@ async function findStored(
   values: unknown[],
 ): Promise<Stored[]> {
   if (values.length === 0) return [];
-  // One index probe per value, whatever the planner believes of a table that is growing under it.
+  // One probe per value. `between`, because the planner would also try `=` on the trigram index, slowly.
   const { rows } = await sql<Stored>`
     select found.* from unnest(${[...new Set(values)]}::text[]) wanted (value), lateral (
       select * from ${sql.table(recordTables[entity])}
-      where workspace_id = ${workspaceId} and ${sql.ref(column)} = wanted.value and deleted_at is null
+      where workspace_id = ${workspaceId} and ${sql.ref(column)} between wanted.value and wanted.value and deleted_at is null
       offset 0) found order by found.id`.execute(db);
   return rows;
 }

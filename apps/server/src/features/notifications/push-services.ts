@@ -47,7 +47,7 @@ export async function push(
     throw new Error(`Expo refused a push: ${ticket?.details?.error}`);
   }
 
-  const { default: webPush } = await import('web-push');
+  const webPush = await import('web-push');
   const { publicUrl } = services.settings;
   const vapidDetails = {
     ...vapidKeys(services),

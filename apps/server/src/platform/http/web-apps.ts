@@ -42,6 +42,7 @@ export async function serveWebApps(
               HASHED_FILE.test(join(path)) ? 'public, max-age=31536000, immutable' : 'no-cache',
             ),
         });
+        scope.get('/', (_request, reply) => reply.sendFile('index.html'));
         scope.setNotFoundHandler((request, reply) => {
           const [path = ''] = request.url.split('?');
           const isScreen = request.method === 'GET' && !path.startsWith('/api/') && extname(path) === '';

@@ -1,10 +1,13 @@
-/** Names sort by code point, which a client can reproduce when it inserts a row into a cached list. */
+/**
+ * Names sort by code point, which a client can reproduce when it inserts a row into a cached list. Workspaces and
+ * users are never deleted, and checking those two keys for each row would slow an import.
+ */
 const recordColumns = `
   id uuid primary key,
-  workspace_id uuid not null references workspaces,
+  workspace_id uuid not null,
   name text not null,
   folded_name text collate "C" not null,
-  owner_id uuid not null references users,
+  owner_id uuid not null,
   custom jsonb not null default '{}',
   edited_at jsonb not null default '{}',
   created_at timestamptz not null,
