@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
@@ -14,10 +14,17 @@ const type = async (label, text) => fireEvent.changeText(await screen.findByLabe
 /** Nothing has a size here, so lists draw their rows only once they are told theirs. */
 function findRow(name) {
   return waitFor(async () => {
-    for (const view of screen
-      .queryAllByTestId('list')
-      .flatMap((list) => list.queryAll(({ props }) => props.onLayout).slice(0, 1))) {
-      await fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 800 } } });
+    for (const list of screen.queryAllByTestId('list')) {
+      for (const [index, view] of list.queryAll(({ props }) => props.onLayout).entries()) {
+        await fireEvent(view, 'layout', {
+          nativeEvent: { layout: { x: 0, y: 0, width: 390, height: index ? 80 : 800 } },
+        });
+      }
+      expect(
+        list
+          .queryAll(({ props }) => props.pointerEvents === 'none')
+          .filter((view) => within(view).queryByRole('button')),
+      ).toHaveLength(0);
     }
     return screen.getByRole('button', { name });
   });

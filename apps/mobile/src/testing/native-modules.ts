@@ -1,8 +1,9 @@
 /** Stand-ins for what needs a phone. The network is real. */
 jest.mock('react-native-nitro-modules', () => ({}));
-jest.mock(
-  '../../../../node_modules/react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings',
-);
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  getUIRuntimeHolder: () => ({}),
+}));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
