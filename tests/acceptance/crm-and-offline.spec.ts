@@ -1,5 +1,8 @@
 import { once } from 'node:events';
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { startTestServer } from '../../apps/server/src/testing/server.ts';
 import { addTeam } from '../../apps/server/src/testing/team.ts';
 import { button, expect, field, signIn, swipe, tab, test, text } from './harness.ts';
@@ -174,4 +177,23 @@ test('Sentry gets the user id and no email text, and is silent when unreachable'
   await button(page, /^Back/).click();
   await expect(page.getByRole('alert')).toHaveCount(0);
   await server.close();
+});
+
+test('the installed web app picks up a new release', async ({ page }) => {
+  const folder = await mkdtemp(join(tmpdir(), 'approval-release-'));
+  await cp('apps/mobile/dist', folder, { recursive: true });
+  const server = await startTestServer({ webApps: { phone: folder, console: folder } });
+  await page.goto(server.url);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  for (const [file, from, to] of [
+    ['index.html', '<title>Approvals', '<title>Newer'],
+    ['sw.js', '"id":"', '"id":"newer'],
+  ]) {
+    await writeFile(join(folder, file), (await readFile(join(folder, file), 'utf8')).replace(from, to));
+  }
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await button(page, 'Reload').click();
+  await expect(page).toHaveTitle('Newer');
+  await server.close();
+  await rm(folder, { recursive: true });
 });

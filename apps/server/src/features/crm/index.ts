@@ -6,7 +6,7 @@ import { fields, records } from './routes.ts';
 
 export { createField } from './define-fields.ts';
 export { listFields } from './field-store.ts';
-export { getRecord, listRecords, recordTables } from './record-store.ts';
+export { listRecords, recordTables } from './record-store.ts';
 export { createRecord, isMember, isOwnRecord } from './write-records.ts';
 
 export function crmFeature(): Feature {

@@ -1,1 +1,1 @@
-export { confirmDelivery, recordDelivery, referencesAfter } from './record-delivery.ts';
+export { confirmDelivery, referencesAfter } from './record-delivery.ts';

@@ -14,7 +14,7 @@ export function referencesAfter(parent: { messageId: string; references: string[
 }
 
 /** A locked draft went out: the provider said so, or proof turned up later. */
-export async function recordDelivery(tx: Tx, draft: StoredDraft, providerMessageId: string): Promise<void> {
+async function recordDelivery(tx: Tx, draft: StoredDraft, providerMessageId: string): Promise<void> {
   const { id: draftId, workspaceId, mailboxId, contactId, subject } = draft;
   const set = {
     sentAt: tx.now.toISOString(),

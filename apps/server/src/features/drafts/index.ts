@@ -8,7 +8,7 @@ export { decideAll } from './decide.ts';
 export { unsubscribeUrl } from './envelope.ts';
 export { emailOf, moveDraft } from './move.ts';
 export { moveBack, recheckDrafts, recordNews, settleIfStale, stopContacting, stopWork } from './recheck.ts';
-export { draftSummaries, getDraft, lockDraft, lockDrafts, type StoredDraft, unsentDrafts } from './store.ts';
+export { draftSummaries, getDraft, lockDraft, lockDrafts, type StoredDraft } from './store.ts';
 
 export function draftsFeature(): Feature {
   return { routes: { drafts: draftRoutes(createDecisionLine()) }, rows: { draft: readLiveDrafts } };

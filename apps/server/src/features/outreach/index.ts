@@ -5,7 +5,6 @@ import { createWriters, type WriterParts } from './choose-writer.ts';
 import { subagents, writerRoutes } from './routes.ts';
 import { startWorker } from './worker.ts';
 
-export { createWriters } from './choose-writer.ts';
 export { planFollowUp, postponeFollowUp } from './follow-ups.ts';
 export { takeStep } from './take-step.ts';
 

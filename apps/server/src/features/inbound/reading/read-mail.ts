@@ -4,6 +4,7 @@ import { compile } from 'html-to-text';
 import PostalMime, { type Address, type Email } from 'postal-mime';
 import { DRAFT_HEADER } from '#features/transports';
 import { refusal } from '#platform/http/errors.ts';
+import { newId } from '#platform/ids.ts';
 import { readBounce } from './bounce.ts';
 import { type Clues, classify } from './classify.ts';
 import { isOptOut } from './opt-out.ts';
@@ -165,5 +166,6 @@ export async function readRawMail(raw: Uint8Array): Promise<InboundMail> {
 export function readPlainMail({ from, subject, text, messageId, inReplyTo }: PlainMail): InboundMail {
   const address = /<([^<>]*)>\s*$/.exec(from)?.[1] ?? from.trim();
   const parts = { headers: [], attachments: [], from: { name: '', address }, subject, messageId, inReplyTo };
-  return understand(parts, text, hash('sha256', JSON.stringify([from, subject, text, inReplyTo])));
+  // With no id and no date, a second "Yes" cannot be told from a repeat, and must still stop an email.
+  return understand(parts, text, newId());
 }
