@@ -63,17 +63,27 @@ const filters = { contact: ['email', 'companyId'], company: [], deal: ['companyI
 
 export async function listRecords(db: Db, input: CallInput<'records.list'>): Promise<Page<CrmRecord>> {
   const { workspaceId, entity } = input;
-  let query = recordsOf(db, workspaceId, entity);
+  // Only what the index holds, so that a scan of it need not visit the table.
+  let query = db
+    .selectFrom(tableOf(entity))
+    .select(['foldedName', 'id'])
+    .where('workspaceId', '=', workspaceId)
+    .where('deletedAt', 'is', null);
   for (const field of ['email', 'companyId', 'contactId'] as const) {
     if (!input[field]) continue;
     if (!filters[entity].includes(field)) throw invalid({ [field]: `A ${entity} has no such field` });
     query = query.where(sql.ref(field), '=', input[field]);
   }
   const search = foldName(input.search ?? '');
-  if (search) query = query.where('foldedName', 'like', `%${search.replace(/[\\%_]/g, '\\$&')}%`);
-  const page = await readPage(query, input, {
+  // Without three letters in a row the trigram index cannot help, and LIKE would tempt the planner into it.
+  if (/[\p{L}\p{N}]{3}/u.test(search))
+    query = query.where('foldedName', 'like', `%${search.replace(/[\\%_]/g, '\\$&')}%`);
+  else if (search) query = query.where(sql<boolean>`strpos(folded_name, ${search}) > 0`);
+  const { items, nextCursor } = await readPage(query, input, {
     by: ['foldedName', 'id'],
     key: (row) => [row.foldedName, row.id],
   });
-  return { ...page, items: page.items.map(toRecord) };
+  const ids = items.map(({ id }) => id);
+  const records = await readRecords(db, workspaceId, entity, ids);
+  return { items: records.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)), nextCursor };
 }
