@@ -7,7 +7,7 @@ export const defaultServerUrl: string = process.env.EXPO_PUBLIC_SERVER_URL ?? ''
 export { randomUUID as newId } from 'expo-crypto';
 
 /** The system scales text by itself. */
-export function textSize(points: number): number {
+export function textSize(points: number, _maxScale?: number): number {
   return points;
 }
 

@@ -8,8 +8,8 @@ export const defaultServerUrl: string = location.origin;
 export { v4 as newId } from 'uuid';
 
 /** In rem, so that text follows the browser's font size. React Native's types know only numbers. */
-export function textSize(points: number): number {
-  return `${points / 16}rem` as unknown as number;
+export function textSize(points: number, maxScale = 10): number {
+  return `min(${points / 16}rem, ${points * maxScale}px)` as unknown as number;
 }
 
 export function tick(): void {

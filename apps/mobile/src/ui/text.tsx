@@ -20,15 +20,22 @@ type Props = TextProps & {
 
 export function Text({ size = 'row', color = 'text', weight, level, style, ...props }: Props): ReactNode {
   const [fontSize, lineHeight] = sizes[size];
+  // A title is large already, and any larger would break in the middle of a word.
+  const maxScale = size === 'title' ? 1.5 : undefined;
   const type = {
-    fontSize: textSize(fontSize),
-    lineHeight: textSize(lineHeight),
+    fontSize: textSize(fontSize, maxScale),
+    lineHeight: textSize(lineHeight, maxScale),
     fontWeight: weight,
     color: useColors()[color],
     flexShrink: 1,
     maxWidth: '100%' as const,
   };
   return (
-    <NativeText {...(level && { role: 'heading', 'aria-level': level })} style={[type, style]} {...props} />
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={maxScale}
+      style={[type, style]}
+      {...props}
+    />
   );
 }
