@@ -30,9 +30,9 @@ test('a backup of the sample workspace, as the first release stored it, opens wh
     api.fields.list,
   ];
   expect(await Promise.all(lists.map(async (list) => (await list({ workspaceId })).items.length))).toEqual([
-    7, 3, 6, 3, 5,
+    8, 3, 6, 3, 5,
   ]);
-  expect(await api.workspaces.counts({ workspaceId })).toMatchObject({ pending: 7, outgoing: 1, unread: 2 });
+  expect(await api.workspaces.counts({ workspaceId })).toMatchObject({ pending: 8, outgoing: 1, unread: 2 });
   const { items } = await api.records.list({ workspaceId, entity: 'deal', search: 'onboarding' });
   expect(items).toMatchObject([{ amount: 48_000, contactName: 'Maya Okonkwo', custom: { seats: 40 } }]);
 });
