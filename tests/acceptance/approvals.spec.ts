@@ -68,7 +68,7 @@ test('3: each swipe has its own Undo, and an undone draft stays pending', async 
   await signIn(page, team.member);
   await swipe(page, row(page, 'Jon Berg'), 'left');
   await swipe(page, row(page), 'left');
-  await page.getByRole('alert').filter({ hasText: 'Dana' }).getByRole('button', { name: 'Undo' }).click();
+  await page.getByRole('alert').filter({ hasText: 'Dana' }).getByRole('button', { name: 'Undo' }).tap();
   await expect(row(page)).toBeVisible();
   await statusOf(team, rejected).toBe('rejected');
   await page.waitForTimeout(2000);

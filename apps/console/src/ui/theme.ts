@@ -20,9 +20,11 @@ type Palette = Record<'body' | 'surface' | 'line' | 'text' | 'muted', string> & 
 
 /** The phone app's colours, under Mantine's names. */
 function variables({ body, surface, line, text, muted, tones }: Palette): Record<string, string> {
-  const toned = Object.entries(tones).flatMap(([name, [ink, tint]]) => [
-    ...['filled', 'filled-hover', 'light-color', 'text', 'outline'].map((use) => [`${name}-${use}`, ink]),
-    ...['light', 'light-hover'].map((use) => [`${name}-${use}`, tint]),
+  const toned = Object.entries(tones).flatMap(([name, [ink, tint]]): (readonly [string, string])[] => [
+    ...['filled', 'filled-hover', 'light-color', 'text', 'outline'].map(
+      (use) => [`${name}-${use}`, ink] as const,
+    ),
+    ...['light', 'light-hover'].map((use) => [`${name}-${use}`, tint] as const),
   ]);
   const plain = {
     body,

@@ -61,7 +61,8 @@ function Toast({ id, title, detail, action, countdownMs }: Message): ReactNode {
           )}
         </Stack>
         {action && (
-          <Touch onPress={act} style={{ alignItems: 'flex-end' }}>
+          // Chrome swallows the click of a tap that follows a fast swipe, and an Undo must never be missed.
+          <Touch onPress={act} onTouchEnd={countdownMs ? act : undefined} style={{ alignItems: 'flex-end' }}>
             <Text weight="600" style={{ color: colors.accent }}>
               {action.label}
             </Text>
