@@ -66,6 +66,16 @@ test.each([
   ]);
 });
 
+test('a line of totals is no record, but a company that only sounds like a footer is one', async () => {
+  const { load, list } = await importer();
+  await load('company', 'Name\nCopyright Agency\nConfidential Couriers\nTotal Freight\nRows in all: 3');
+  expect((await list('company')).map(({ name }) => name)).toEqual([
+    'Confidential Couriers',
+    'Copyright Agency',
+    'Total Freight',
+  ]);
+});
+
 test('numbers are judged by their column, and an ambiguous one is asked about', async () => {
   const { load, list } = await importer();
   expect((await load('deal', 'Deal Name;Amount\nA;1.234')).message).toContain(

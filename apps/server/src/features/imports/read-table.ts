@@ -15,7 +15,7 @@ const HEAD_CHARACTERS = 200_000;
 const HEAD_ROWS = 30;
 const SLICE_CHARACTERS = 256 * 1024;
 const FOOTER =
-  /^(?:grand |sub)?totals?\b(?!\s+\p{L})|copyright|©|confidential|generated (?:by|on|at)|exported|^end of|^[-=`_*]{3}|^source:|^notes?:|^page \d|^\(?\d+ (?:rows|records)/iu;
+  /^(?:grand |sub)?totals?\b(?!\s+\p{L})|^[\p{L} ]{1,30}: *\d[\d\s.,:/-]*$|^total (?:rows|records|count)|copyright (?:\(c\)|\d)|©|^confidential(?: information|$)|generated (?:by|on|at)|^exported\b|^end of|^[-=`_*]{3}|^source:|^notes?:|^page \d|^\(?\d+ (?:rows|records)/iu;
 
 const filled = (cells: string[]): number => cells.filter(Boolean).length;
 
