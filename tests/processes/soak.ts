@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { CLI, startProcess } from '../../apps/server/src/testing/process.ts';
 import { startSmtpServer } from '../../apps/server/src/testing/smtp-server.ts';
 import { addTeam } from '../../apps/server/src/testing/team.ts';
+import { seed as seedWorkspace } from '../../bench/seed.ts';
 import { setStage } from '../../bench/stage.ts';
 import type { Postgres } from '../../scripts/postgres.ts';
 import { seededRandom } from '../faults/seeded-random.ts';
@@ -21,14 +22,22 @@ export async function soak(
   const smtp = await startSmtpServer();
   const { server, env, close } = await setStage(postgres);
   const approved = new Set<string>();
-  await Promise.all(
-    Array.from({ length: mailboxes }, async () => {
-      const team = await addTeam(server, { sendRatePerHour: RATE }, { smtpUrl: smtp.url, dailyCap: 5000 });
-      await team.addDraft();
-      for (let made = 0; made < sends / mailboxes; made++)
-        approved.add((await team.approve(await team.addDraft())).toEmail);
-    }),
-  );
+  for (let made = 0; made < mailboxes; made++) {
+    const team = await addTeam(server, { sendRatePerHour: RATE }, { smtpUrl: smtp.url, dailyCap: 5000 });
+    await seedWorkspace(server.services, team, {
+      contacts: sends / mailboxes,
+      messages: 0,
+      pending: sends / mailboxes,
+    });
+    // The newest draft, which the others were copied from, stays unapproved.
+    const drafts = await server.services.db
+      .selectFrom('drafts')
+      .select(['id', 'version'])
+      .where('workspaceId', '=', team.workspaceId)
+      .where('toEmail', 'like', 'p%')
+      .execute();
+    for (const { id } of await Promise.all(drafts.map(team.approve))) approved.add(id);
+  }
 
   const start = () =>
     startProcess({ ...env, QUIET: '1', EPOCH: String(epoch), MINUTE_MS: String(MINUTE_MS) }, [
@@ -52,10 +61,10 @@ export async function soak(
   }
   await Promise.all(processes.map(({ kill }) => kill()));
 
-  const received = smtp.inbox.map(({ to }) => to[0].address);
+  const received = smtp.inbox.map(({ messageId }) => messageId.slice(1, messageId.indexOf('@')));
   const reached = new Set(received);
   const drafts = await query(
-    sql`select to_email, status, delivery_unknown from drafts where decided_by is not null`,
+    sql`select id, status, delivery_unknown from drafts where decided_by is not null`,
   );
   const overRate = await query(sql`
     select 1 from (
@@ -69,13 +78,12 @@ export async function soak(
     faults,
     deliveryUnknown: drafts.filter(({ deliveryUnknown }) => deliveryUnknown).length,
     duplicated: received.length - reached.size,
-    unapproved: received.filter((address) => !approved.has(address)).length,
+    unapproved: received.filter((id) => !approved.has(id)).length,
     overRate: overRate.length,
     lost:
       approved.size -
       drafts.filter(
-        ({ toEmail, status, deliveryUnknown }) =>
-          deliveryUnknown || (status === 'sent' && reached.has(toEmail)),
+        ({ id, status, deliveryUnknown }) => deliveryUnknown || (status === 'sent' && reached.has(id)),
       ).length,
   };
 }

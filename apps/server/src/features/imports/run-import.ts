@@ -12,8 +12,8 @@ import { planReading, type Reading } from './read-records.ts';
 import { readTable, type Table } from './read-table.ts';
 import { storeBatch } from './store.ts';
 
-/** Small enough that a decision waiting behind a batch on the embedded database barely notices. */
-const BATCH_ROWS = 400;
+/** Small enough that a decision waiting behind a batch on the embedded database waits a fraction of a second. */
+const BATCH_ROWS = 800;
 const SAMPLES = 3;
 
 export type Plan = { options: ImportOptions; table: Table; reading: Reading };
@@ -81,7 +81,7 @@ export async function runImport(
         if ('problem' in row)
           result.errors.push({ row: row.row.number, message: row.problem, cells: row.row.cells });
       // Plans made for an empty table would read all of it for each row.
-      if (done === BATCH_ROWS) await analyse();
+      if (done === 0 && rows.length === BATCH_ROWS) await analyse();
       onProgress?.(done + rows.length);
       await yieldToRequests();
     }

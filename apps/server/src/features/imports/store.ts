@@ -159,6 +159,8 @@ export async function storeBatch(
 ): Promise<Outcome[]> {
   // Two imports at once would each create what the other is about to.
   await sql`select pg_advisory_xact_lock(hashtext(${`import ${actor.workspaceId}`}))`.execute(tx.db);
+  // The commit that ends the import flushes these too, before anyone is told that it is done.
+  await sql`set local synchronous_commit = off`.execute(tx.db);
   const employed = records.filter(({ company }) => company);
   const employers = employed.map(({ company }) => ({
     values: { name: company?.name ?? '', ...(company?.domain && { domain: company.domain }) },
