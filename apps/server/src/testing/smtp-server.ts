@@ -28,7 +28,10 @@ export async function startSmtpServer() {
       done(await answer('auth', accessToken ?? password), { user: username }),
     onRcptTo: async ({ address }, _, done) => done(await answer('rcpt', address)),
     async onData(stream, _, done) {
-      const raw = Buffer.concat(await stream.toArray());
+      const chunks = await stream.toArray().catch(() => null);
+      // The sender died partway, so nothing was received.
+      if (!chunks) return;
+      const raw = Buffer.concat(chunks);
       const mail = { ...(await PostalMime.parse(raw)), raw: raw.toString() };
       inbox.push(mail);
       const refusal = await answer('data', mail.raw);
