@@ -41,6 +41,11 @@ function Toast({ id, title, detail, action, countdownMs }: Message): ReactNode {
     toast.dismiss(id);
     action?.onPress();
   }
+  /** The toast is gone by the time of the click, which would land on the row beneath. */
+  function actWithoutClick(event: { preventDefault(): void }): void {
+    event.preventDefault();
+    act();
+  }
   return (
     <View
       role="alert"
@@ -62,7 +67,11 @@ function Toast({ id, title, detail, action, countdownMs }: Message): ReactNode {
         </Stack>
         {action && (
           // Chrome swallows the click of a tap that follows a fast swipe, and an Undo must never be missed.
-          <Touch onPress={act} onTouchEnd={countdownMs ? act : undefined} style={{ alignItems: 'flex-end' }}>
+          <Touch
+            onPress={act}
+            onTouchEnd={countdownMs ? actWithoutClick : undefined}
+            style={{ alignItems: 'flex-end' }}
+          >
             <Text weight="600" style={{ color: colors.accent }}>
               {action.label}
             </Text>
